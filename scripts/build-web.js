@@ -1,0 +1,6 @@
+import { progress, runScript } from "./lib/processes.js";
+import { buildWebIfStale } from "./lib/webBuild.js";
+
+await runScript(async () => {
+  if (!(await buildWebIfStale())) progress("The browser app is up to date.");
+});
