@@ -1,0 +1,79 @@
+import { ERROR } from "#rules";
+import { prepare } from "../db/executor.js";
+import { ApiError } from "../errors.js";
+import { MINUTE_MS } from "../time.js";
+import { matchKey } from "./accounts.js";
+import { sha256 } from "./sessions.js";
+
+const WINDOW_MS = 15 * MINUTE_MS;
+const CODE_FAILURES_MAX = 10;
+const ADDRESS_FAILURES_MAX = 1000;
+
+// Hashed, because people sometimes type their password where the code belongs.
+export const codeSubject = (employeeCode) => `code:${sha256(matchKey(employeeCode))}`;
+const addressSubject = (address) => `address:${address}`;
+
+const liveCounts = prepare((db, $) =>
+  db
+    .selectFrom("failureCounts")
+    .selectAll()
+    .where("subject", "in", [$.code, $.address])
+    .where("expiresAt", ">", $.now),
+);
+const deleteCount = prepare((db, $) =>
+  db.deleteFrom("failureCounts").where("subject", "=", $.subject),
+);
+
+const addFailure = (nextExpiry) =>
+  prepare((db, $) =>
+    db
+      .insertInto("failureCounts")
+      .values({ subject: $.subject, failures: 1, expiresAt: $.expiresAt })
+      .onConflict((conflict) =>
+        conflict.column("subject").doUpdateSet((eb) => {
+          const whileLive = (value, otherwise) =>
+            eb.case().when("failureCounts.expiresAt", ">", $.now).then(value).else(otherwise).end();
+          return {
+            failures: whileLive(eb("failureCounts.failures", "+", 1), 1),
+            expiresAt: whileLive(eb.ref(nextExpiry), eb.ref("excluded.expiresAt")),
+          };
+        }),
+      ),
+  );
+
+// A code's count lasts from its latest failure; an address's, from its first.
+const addCodeFailure = addFailure("excluded.expiresAt");
+const addAddressFailure = addFailure("failureCounts.expiresAt");
+
+function tooManyAttempts(waitMs) {
+  const minutes = Math.ceil(waitMs / MINUTE_MS);
+  return new ApiError(ERROR.TOO_MANY_ATTEMPTS, {
+    message: `Too many attempts. Try again in ${minutes} ${minutes === 1 ? "minute" : "minutes"}.`,
+    retryAfterSeconds: Math.ceil(waitMs / 1000),
+  });
+}
+
+export async function refuseIfThrottled(executor, { employeeCode, address }) {
+  const now = Date.now();
+  const code = codeSubject(employeeCode);
+  const counts = await liveCounts(executor, { code, address: addressSubject(address), now });
+  const waits = counts
+    .filter(
+      (row) => row.failures >= (row.subject === code ? CODE_FAILURES_MAX : ADDRESS_FAILURES_MAX),
+    )
+    .map((row) => row.expiresAt - now);
+  if (waits.length > 0) throw tooManyAttempts(Math.max(...waits));
+}
+
+export async function countFailure(tx, { employeeCode, address }) {
+  const now = Date.now();
+  const expiresAt = now + WINDOW_MS;
+  await addCodeFailure(tx, { subject: codeSubject(employeeCode), now, expiresAt });
+  await addAddressFailure(tx, { subject: addressSubject(address), now, expiresAt });
+}
+
+export const clearThrottle = (tx, employeeCode) =>
+  deleteCount(tx, { subject: codeSubject(employeeCode) });
+
+export const sweepFailureCounts = (tx) =>
+  tx.deleteFrom("failureCounts").where("expiresAt", "<=", Date.now()).execute();

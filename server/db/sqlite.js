@@ -1,0 +1,120 @@
+import { chmodSync, existsSync, mkdirSync, readdirSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import Database from "better-sqlite3";
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
+import { DatabaseUnavailable, PlainError } from "../errors.js";
+import { createExecutor } from "./executor.js";
+import { createWriteQueue } from "./groupCommit.js";
+
+const DIALECT = {
+  Adapter: SqliteAdapter,
+  QueryCompiler: SqliteQueryCompiler,
+  Introspector: SqliteIntrospector,
+};
+const OUTAGE_CODE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|CORRUPT|NOTADB|PROTOCOL)/;
+const WAL_KEPT_BYTES = 64 * 1024 * 1024;
+
+export const sqliteFile = (settings) => path.join(settings.dataDir, "oag.sqlite");
+
+/** Makes the data folder, for its owner only. A folder that already holds files keeps its mode. */
+export function createDataDir({ dataDir }) {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  if (readdirSync(dataDir).length === 0) chmodSync(dataDir, 0o700);
+}
+
+export function createSqliteFile(settings) {
+  const file = sqliteFile(settings);
+  if (existsSync(file)) return;
+  try {
+    createDataDir(settings);
+    // SQLite gives its side files the mode of this one.
+    writeFileSync(file, "", { flag: "a", mode: 0o600 });
+  } catch (error) {
+    throw new PlainError(`Cannot create the database in DATA_DIR: ${error.message}`);
+  }
+}
+
+function reportingOutage(action) {
+  try {
+    return action();
+  } catch (error) {
+    throw OUTAGE_CODE.test(error.code) ? new DatabaseUnavailable(error) : error;
+  }
+}
+
+function openConnection(file, { timeout, pragmas }) {
+  const handle = reportingOutage(() => new Database(file, { fileMustExist: true, timeout }));
+  try {
+    for (const pragma of pragmas) reportingOutage(() => handle.pragma(pragma));
+  } catch (error) {
+    handle.close();
+    throw error;
+  }
+  const statements = new Map();
+
+  function execute({ sql, parameters, statementName }) {
+    const statement = statements.get(statementName) ?? handle.prepare(sql);
+    if (statementName) statements.set(statementName, statement);
+    return statement.reader
+      ? { rows: statement.all(parameters) }
+      : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+  }
+
+  return {
+    handle,
+    executor: createExecutor(DIALECT, (query) => reportingOutage(() => execute(query))),
+    run: (sql) => reportingOutage(() => execute({ sql, parameters: [], statementName: sql })),
+  };
+}
+
+/** Opened by the first write, so that a database which is only looked at stays untouched. */
+function createWriter(file) {
+  let connection;
+  return {
+    get executor() {
+      return connection.executor;
+    },
+    run: (sql) => connection.run(sql),
+    inTransaction: () => connection.handle.inTransaction,
+    close: () => connection?.handle.close(),
+    tryBegin() {
+      try {
+        connection ??= openConnection(file, {
+          // SQLite's own waiting would stop the event loop; the write queue waits instead.
+          timeout: 0,
+          pragmas: [
+            "journal_mode = WAL",
+            "synchronous = FULL",
+            "fullfsync = ON",
+            "foreign_keys = ON",
+            `journal_size_limit = ${WAL_KEPT_BYTES}`,
+          ],
+        });
+        connection.run("BEGIN IMMEDIATE");
+        return true;
+      } catch (error) {
+        if (error.cause?.code?.startsWith("SQLITE_BUSY")) return false;
+        throw error;
+      }
+    },
+  };
+}
+
+export function connectSqlite(file, waitMs) {
+  // With a write-ahead log a reader waits only while another program opens or repairs the file.
+  const reader = openConnection(file, { timeout: waitMs, pragmas: ["query_only = ON"] });
+  const writer = createWriter(file);
+  const queue = createWriteQueue(writer, waitMs);
+  return {
+    dialect: "sqlite",
+    location: file,
+    read: reader.executor,
+    write: queue.write,
+    writeFor: (_subject, work) => queue.write(work),
+    async close() {
+      await queue.idle();
+      reader.handle.close();
+      writer.close();
+    },
+  };
+}
