@@ -1,4 +1,7 @@
 const { getDefaultConfig } = require("expo/metro-config");
+const { checkReleaseAddress } = require("./plugins/releaseAddress");
+
+checkReleaseAddress(process);
 
 const config = getDefaultConfig(__dirname);
 

@@ -8,7 +8,7 @@ export function expoCli(mobileFolder) {
 
 /** An environment in which Expo stays off the network and sees only the settings given. */
 export function isolatedExpoEnv(settings) {
-  const inherited = Object.entries(process.env).filter(([name]) => !/^(EXPO|APP)_/.test(name));
+  const inherited = Object.entries(process.env).filter(([name]) => !/^(EXPO|OAG)_/.test(name));
   return {
     ...Object.fromEntries(inherited),
     NODE_ENV: "production",
