@@ -1,0 +1,29 @@
+import sharp from "sharp";
+import { PHOTO_SIDE_MAX } from "#rules";
+
+// Each photo is seen once, by one thread.
+sharp.cache(false);
+sharp.concurrency(1);
+
+// Checked first, so that no decoder but the JPEG one ever meets an upload.
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+const NOT_A_JPEG = "Photo must be a complete JPEG image in base64";
+const TOO_MANY_PIXELS = `Photo must be at most ${PHOTO_SIDE_MAX} pixels a side`;
+
+/** Gives `{jpeg}`, the bytes as sent, or `{problem}`. */
+export async function readPhoto(base64) {
+  const jpeg = Buffer.from(base64, "base64");
+  // Node's decoder skips what it does not understand, so only a round trip shows clean base64.
+  const isBase64 = jpeg.toString("base64") === base64.padEnd(Math.ceil(base64.length / 4) * 4, "=");
+  if (!isBase64 || !jpeg.subarray(0, 3).equals(JPEG_START)) return { problem: NOT_A_JPEG };
+  try {
+    const image = sharp(jpeg);
+    const { width, height } = await image.metadata();
+    if (Math.max(width, height) > PHOTO_SIDE_MAX) return { problem: TOO_MANY_PIXELS };
+    // Only decoding to the last row shows a photo that was cut off. A small one is enough.
+    await image.resize(80, 80, { fit: "inside", kernel: "nearest" }).raw().toBuffer();
+    return { jpeg };
+  } catch {
+    return { problem: NOT_A_JPEG };
+  }
+}

@@ -1,0 +1,80 @@
+import { z } from "zod";
+import {
+  EMPLOYEE_CODE_MAX,
+  ERROR,
+  PASSWORD_RULE,
+  passwordChangeProblems,
+  ROLE,
+  signInProblems,
+} from "#rules";
+import { checkedBy, noContent, refusals, trimmedText } from "../schemas.js";
+import { toUser } from "./accounts.js";
+import { changePassword, signIn, signOut } from "./credentials.js";
+import { ANYONE } from "./guard.js";
+
+const role = z.enum(Object.values(ROLE));
+
+const user = z
+  .object({
+    id: z.string(),
+    employeeCode: z.string(),
+    name: z.string(),
+    role: role.nullable(),
+    department: z.string(),
+    site: z.string(),
+    supervisorId: z.string().nullable(),
+    active: z.boolean(),
+  })
+  .meta({ id: "User" });
+
+export async function authRoutes(app, { db }) {
+  app.post("/auth/login", {
+    config: { access: ANYONE },
+    schema: {
+      summary: "Sign in, for 30 days",
+      body: checkedBy(signInProblems, {
+        employeeCode: trimmedText(EMPLOYEE_CODE_MAX),
+        password: z.string(),
+      }),
+      response: {
+        200: z.object({ token: z.string(), role, user }),
+        ...refusals([
+          ERROR.INVALID_INPUT,
+          ERROR.INVALID_CREDENTIALS,
+          ERROR.ACCOUNT_DISABLED,
+          ERROR.NO_ROLE,
+          ERROR.TOO_MANY_ATTEMPTS,
+        ]),
+      },
+    },
+    handler: (request) => signIn(db, request.body, request.ip),
+  });
+
+  app.post("/auth/logout", {
+    schema: { summary: "End this session", response: { 204: noContent } },
+    async handler(request, reply) {
+      await signOut(db, request.caller);
+      reply.code(204);
+    },
+  });
+
+  app.post("/auth/password", {
+    schema: {
+      summary: "Change the password and end the person's other sessions",
+      body: checkedBy(passwordChangeProblems, {
+        currentPassword: z.string(),
+        newPassword: z.string().describe(PASSWORD_RULE),
+      }),
+      response: { 204: noContent, ...refusals([ERROR.INVALID_INPUT, ERROR.TOO_MANY_ATTEMPTS]) },
+    },
+    async handler(request, reply) {
+      await changePassword(db, request.caller, request.body, request.ip);
+      reply.code(204);
+    },
+  });
+
+  app.get("/me", {
+    schema: { summary: "Read the signed-in person", response: { 200: user } },
+    handler: async (request) => toUser(request.caller),
+  });
+}

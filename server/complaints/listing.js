@@ -1,0 +1,66 @@
+import { sql } from "kysely";
+import { FILTER_WANTS_RESOLVED, rangeEndingOn, rangeProblem, shiftDay } from "#rules";
+import { prepare, prepareOne } from "../db/executor.js";
+import { invalidInput } from "../errors.js";
+import { dayAt, isoOrNull, startOfDay } from "../time.js";
+import { readCursor, writeCursor } from "./cursor.js";
+import { OWNER_COLUMN, selectComplaints, toComplaint } from "./records.js";
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+
+const pageQuery = (ownerColumn, wantsResolved) =>
+  prepare((db, $) =>
+    selectComplaints(db)
+      .where(`complaints.${ownerColumn}`, "=", $.ownerId)
+      .$if(wantsResolved !== null, (query) =>
+        query.where("resolvedAt", wantsResolved ? "is not" : "is", null),
+      )
+      .where("createdAt", ">=", $.startsAt)
+      .where(sql`("createdAt", complaints.id) < (${$.createdAt}, ${$.id})`)
+      .orderBy("createdAt", "desc")
+      .orderBy("complaints.id", "desc")
+      .limit($.rowCount),
+  );
+
+const PAGE = mapValues(OWNER_COLUMN, (ownerColumn) =>
+  mapValues(FILTER_WANTS_RESOLVED, (wantsResolved) => pageQuery(ownerColumn, wantsResolved)),
+);
+
+const OLDER_UNRESOLVED = mapValues(OWNER_COLUMN, (ownerColumn) =>
+  prepareOne((db, $) =>
+    db
+      .selectFrom("complaints")
+      .select(({ fn }) => [fn.countAll().as("count"), fn.max("createdAt").as("newestAt")])
+      .where(ownerColumn, "=", $.ownerId)
+      .where("resolvedAt", "is", null)
+      .where("createdAt", "<", $.startsAt),
+  ),
+);
+
+/** One page of the caller's complaints, newest first. */
+export async function listComplaints(db, caller, query) {
+  const { status, limit, tz = caller.timeZone } = query;
+  const cursor = readCursor(query.cursor);
+  const to = query.to ?? cursor?.to ?? dayAt(Date.now(), tz);
+  const from = query.from ?? rangeEndingOn(to).from;
+  const problem = rangeProblem({ from, to });
+  if (problem) throw invalidInput({ from: problem });
+
+  const scope = { ownerId: caller.id, startsAt: startOfDay(from, tz) };
+  const rangeEnd = { createdAt: startOfDay(shiftDay(to, 1), tz), id: "" };
+  const before = cursor?.last.createdAt < rangeEnd.createdAt ? cursor.last : rangeEnd;
+  // One row more than a page tells whether another page follows.
+  const rows = await PAGE[caller.role][status](db.read, {
+    ...scope,
+    ...before,
+    rowCount: limit + 1,
+  });
+  const older = cursor ? null : await OLDER_UNRESOLVED[caller.role](db.read, scope);
+  return {
+    items: rows.slice(0, limit).map(toComplaint),
+    nextCursor: rows.length > limit ? writeCursor(to, rows[limit - 1]) : null,
+    olderUnresolved: older?.count ?? null,
+    olderUnresolvedAt: isoOrNull(older?.newestAt ?? null),
+  };
+}

@@ -1,0 +1,63 @@
+import { existsSync } from "node:fs";
+import Fastify from "fastify";
+import { guardRoutes } from "../auth/guard.js";
+import { api } from "./api.js";
+import {
+  answerBrokenRequest,
+  answerError,
+  answerNotFound,
+  formatSchemaErrors,
+} from "./errorAnswers.js";
+import { parseJsonBody } from "./jsonBody.js";
+import { loggingOptions } from "./logging.js";
+import { WEB_APP_DIR, webApp } from "./webApp.js";
+
+const BODY_MAX_BYTES = 1024 * 1024;
+
+// A photo may crawl in over a poor signal, but a connection that goes silent is dropped.
+const TIMEOUTS = { silenceMs: 20_000, requestMs: 90_000 };
+
+// On every answer; the browser app's files override them. The Helmet plugin is kept to those files,
+// because it builds its policy anew for each request.
+const DEFAULT_HEADERS = {
+  "cache-control": "no-store",
+  "content-security-policy": "default-src 'none'; frame-ancestors 'none'",
+  "cross-origin-resource-policy": "same-origin",
+  "referrer-policy": "no-referrer",
+  "x-content-type-options": "nosniff",
+};
+
+export function buildApp({
+  db,
+  settings,
+  logStream,
+  webAppDir = WEB_APP_DIR,
+  timeouts = TIMEOUTS,
+}) {
+  const app = Fastify({
+    ...loggingOptions(settings.logLevel, logStream),
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    bodyLimit: BODY_MAX_BYTES,
+    connectionTimeout: timeouts.silenceMs,
+    requestTimeout: timeouts.requestMs,
+    http: { headersTimeout: timeouts.silenceMs, connectionsCheckingInterval: 1000 },
+    // A request that reaches a closing server is served, rather than refused in Fastify's words.
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+    clientErrorHandler: answerBrokenRequest,
+    schemaErrorFormatter: formatSchemaErrors,
+  });
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(answerNotFound);
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser("*", { parseAs: "buffer" }, parseJsonBody);
+  app.addHook("onRequest", (request, reply, done) => {
+    reply.headers(DEFAULT_HEADERS);
+    done();
+  });
+  guardRoutes(app, db);
+
+  app.register(api, { db });
+  if (existsSync(webAppDir)) app.register(webApp, { root: webAppDir });
+  return app;
+}
