@@ -1,0 +1,14 @@
+import { stringify } from "csv-stringify/sync";
+
+const FORMAT = {
+  escape_formulas: true,
+  // Spreadsheets may split on these too, and a formula could start after one.
+  quoted_match: /[;\t]/,
+  cast: { boolean: String },
+};
+
+/** Starts with a byte-order mark, without which Excel garbles accents. */
+export const csvHeader = (columns) => stringify([columns], { ...FORMAT, bom: true });
+
+/** Each row is an array. Text that would run as a formula gets a leading apostrophe. */
+export const csvRows = (rows) => stringify(rows, FORMAT);

@@ -1,0 +1,54 @@
+// What each of a person's details may hold, whether it comes from an option or from a staff list.
+import { employeeCodeProblem, ROLE, textProblem } from "#rules";
+
+export const NO_ROLE = "none";
+export const ROLE_NAMES = [...Object.values(ROLE), NO_ROLE];
+
+const TEXT_MAX = 200;
+
+function legibilityProblem(text, label) {
+  if (/[\p{Cc}\p{Zl}\p{Zp}]/u.test(text.trim())) {
+    return `${label} has a line break, a tab or another control character`;
+  }
+  // The mark that an earlier program left where it could not decode a letter.
+  return text.includes("\uFFFD") ? `${label} has a garbled character (\uFFFD)` : null;
+}
+
+const lineProblem = (label) => (text) =>
+  textProblem(text, { label, max: TEXT_MAX }) ?? legibilityProblem(text, label);
+
+const codeProblem = (code) =>
+  employeeCodeProblem(code) ??
+  legibilityProblem(code, "Employee ID") ??
+  // Nobody could type it to sign in.
+  (/\p{Cf}/u.test(code.trim()) ? "Employee ID has an invisible character" : null);
+
+const roleName = (text) => text.trim().toLowerCase();
+
+function roleProblem(role) {
+  const unusable = lineProblem("Role")(role);
+  if (!unusable && ROLE_NAMES.includes(roleName(role))) return null;
+  const choices = `use one of ${ROLE_NAMES.join(", ")}`;
+  return `${unusable ?? `Role "${role}" is unknown`}: ${choices}`;
+}
+
+export const siteNameProblem = lineProblem("Site");
+
+const PROBLEM_BY_FIELD = Object.entries({
+  employeeCode: codeProblem,
+  name: lineProblem("Name"),
+  role: roleProblem,
+  department: lineProblem("Department"),
+  site: siteNameProblem,
+  supervisorCode: lineProblem("Supervisor"),
+  successorCode: lineProblem("Successor"),
+});
+
+/** The problems with those details that are given. */
+export const detailProblems = (details) =>
+  PROBLEM_BY_FIELD.map(([field, problemOf]) =>
+    details[field] === undefined ? null : problemOf(details[field]),
+  ).filter(Boolean);
+
+/** The role as it is stored: null for none. */
+export const toRole = (text) => (roleName(text) === NO_ROLE ? null : roleName(text));
