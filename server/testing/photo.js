@@ -15,7 +15,7 @@ export function makePhoto({ width = 480, height = 640, seed = 0 } = {}) {
     .digest();
   return sharp(noise, { raw })
     .resize(width, height, { fit: "fill" })
-    .jpeg({ quality: 28 })
+    .jpeg({ quality: 37 })
     .toBuffer();
 }
 
