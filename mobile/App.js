@@ -1,0 +1,32 @@
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import CrashBoundary from "./src/components/ui/CrashBoundary";
+import ToastHost from "./src/components/ui/ToastHost";
+import { COLUMN_WIDTH } from "./src/constants/metrics";
+import { palette } from "./src/constants/palette";
+import RoleRouter from "./src/navigation/RoleRouter";
+import { trackConnection } from "./src/store/connection";
+import { signOut, trackSession } from "./src/store/session";
+
+export default function App() {
+  useEffect(() => trackConnection(), []);
+  useEffect(() => trackSession(), []);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
+      <View style={styles.column}>
+        <CrashBoundary onGiveUp={signOut}>
+          <RoleRouter />
+          <ToastHost />
+        </CrashBoundary>
+      </View>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { backgroundColor: palette.backdrop },
+  column: { alignSelf: "center", flex: 1, maxWidth: COLUMN_WIDTH, width: "100%" },
+});

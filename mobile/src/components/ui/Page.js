@@ -1,0 +1,61 @@
+import { Platform, StyleSheet, Text, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { space } from "../../constants/metrics";
+import { palette } from "../../constants/palette";
+import { textStyles } from "../../constants/textStyles";
+import IconButton from "./IconButton";
+import KeyboardSafeView from "./KeyboardSafeView";
+
+/** A screen with its header. `onRefresh` gives a browser, which cannot pull, a button. */
+export default function Page({ tag, title, onBack, onRefresh, menu, aboveTabs, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardSafeView style={styles.page}>
+      <View role="banner" style={[styles.header, { paddingTop: insets.top + space.md }]}>
+        {onBack && <IconButton label="Back" icon="arrow-back" onPress={onBack} />}
+        <View style={styles.titles}>
+          <Text style={styles.tag}>{tag}</Text>
+          <Text role="heading" aria-level={1} style={textStyles.title}>
+            {title}
+          </Text>
+        </View>
+        {onRefresh && Platform.OS === "web" && (
+          <IconButton label="Refresh" icon="refresh" onPress={onRefresh} />
+        )}
+        {menu}
+      </View>
+      <View role="main" style={[styles.body, !aboveTabs && { paddingBottom: insets.bottom }]}>
+        {children}
+      </View>
+    </KeyboardSafeView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: palette.screen },
+  header: {
+    alignItems: "center",
+    backgroundColor: palette.card,
+    borderBottomColor: palette.border,
+    borderBottomWidth: 1,
+    flexDirection: "row",
+    gap: space.sm,
+    paddingBottom: space.md,
+    paddingHorizontal: space.gutter,
+  },
+  titles: { alignItems: "flex-start", flex: 1, gap: 2 },
+  tag: {
+    backgroundColor: palette.tint,
+    borderRadius: 6,
+    color: palette.navy,
+    fontSize: 11,
+    fontWeight: "800",
+    letterSpacing: 0.6,
+    overflow: "hidden",
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    textTransform: "uppercase",
+  },
+  body: { flex: 1 },
+});

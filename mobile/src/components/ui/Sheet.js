@@ -1,0 +1,115 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import { Platform, Pressable, StyleSheet, Text, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { corners, space } from "../../constants/metrics";
+import { palette } from "../../constants/palette";
+import { textStyles } from "../../constants/textStyles";
+import Button from "./Button";
+import Icon from "./Icon";
+import KeyboardSafeView from "./KeyboardSafeView";
+import Scroller from "./Scroller";
+import { useLeaveOnSuccess } from "./useLeaveOnSuccess";
+
+/**
+ * A dialog screen. It cannot be left while `action.busy`. Given `success`, it closes and toasts it.
+ * `notes` stay in sight above the buttons, however long the content is.
+ */
+export default function Sheet({ icon, title, action, notes, success, scrollRef, children }) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef(null);
+  const close = () => navigation.goBack();
+  useLeaveOnSuccess(action.busy, success);
+
+  useEffect(() => {
+    if (Platform.OS === "web") sheet.current.focus();
+  }, []);
+
+  return (
+    <KeyboardSafeView style={styles.scrim}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={close}
+        style={[styles.outside, { minHeight: insets.top + space.gutter }]}
+      />
+      <View
+        ref={sheet}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        tabIndex={-1}
+        onKeyUp={({ key }) => key === "Escape" && close()}
+        style={[styles.sheet, { paddingBottom: insets.bottom + space.gutter }]}
+      >
+        <View style={styles.handle} />
+        <View style={styles.header}>
+          <Icon name={icon} color={palette.navy} size={22} />
+          <Text role="heading" aria-level={1} style={[textStyles.title, styles.title]}>
+            {title}
+          </Text>
+        </View>
+        <Scroller ref={scrollRef} style={styles.content}>
+          {children}
+        </Scroller>
+        <View style={styles.footer}>
+          {notes}
+          <View style={styles.buttons}>
+            <Button
+              label="Cancel"
+              look="quiet"
+              disabled={action.busy}
+              onPress={close}
+              style={styles.cancel}
+            />
+            <Button {...action} style={styles.action} />
+          </View>
+        </View>
+      </View>
+    </KeyboardSafeView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: palette.scrim },
+  outside: { flexGrow: 1 },
+  sheet: {
+    backgroundColor: palette.card,
+    borderTopLeftRadius: corners.sheet,
+    borderTopRightRadius: corners.sheet,
+    flexShrink: 1,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  handle: {
+    alignSelf: "center",
+    backgroundColor: palette.border,
+    borderRadius: corners.round,
+    height: 5,
+    marginTop: space.md,
+    width: 44,
+  },
+  header: {
+    alignItems: "center",
+    borderBottomColor: palette.well,
+    borderBottomWidth: 1,
+    flexDirection: "row",
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+  },
+  title: { flex: 1 },
+  content: { flexGrow: 0, flexShrink: 1 },
+  footer: {
+    borderTopColor: palette.well,
+    borderTopWidth: 1,
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.md,
+  },
+  buttons: { flexDirection: "row", gap: space.md },
+  cancel: { flexGrow: 1, flexShrink: 1 },
+  action: { flexGrow: 3, flexShrink: 1 },
+});

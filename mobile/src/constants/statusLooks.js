@@ -1,0 +1,35 @@
+import { palette, tones } from "./palette";
+
+export const COMPLAINT_STATUS_LOOK = {
+  PENDING: { tone: tones.orange, icon: "alert-circle" },
+  WAITING_MGMT: { tone: tones.violet, icon: "hourglass" },
+  ACKNOWLEDGED: { tone: tones.teal, icon: "eye" },
+  IN_PROGRESS: { tone: tones.blue, icon: "sync" },
+  RESOLVED: { tone: tones.green, icon: "checkmark-circle" },
+};
+
+export const DAY_STATE_LOOK = {
+  NOT_STARTED: { tone: tones.orange, icon: "ellipse-outline" },
+  IN_PROGRESS: { tone: tones.blue, icon: "sync" },
+  COMPLETED: { tone: tones.green, icon: "checkmark-circle" },
+  CLOSED: { tone: tones.slate, icon: "lock-closed" },
+};
+
+export const PUNCH_LOOK = {
+  checkIn: { icon: "log-in-outline", color: tones.green.color, button: "primary" },
+  checkOut: { icon: "log-out-outline", color: palette.checkOut, button: "danger" },
+};
+
+export const STEP_LOOK = {
+  waiting: { label: "Waiting", tone: tones.slate, icon: "time" },
+  done: { label: "Done", tone: tones.green, icon: "checkmark-circle" },
+  failed: { label: "Failed", tone: tones.red, icon: "close-circle" },
+};
+
+export const NOTICE_LOOK = {
+  error: { tone: tones.red, icon: "alert-circle" },
+  warning: { tone: tones.orange, icon: "warning" },
+  success: { tone: tones.green, icon: "checkmark-circle" },
+  offline: { tone: tones.slate, icon: "cloud-offline" },
+  locked: { tone: tones.slate, icon: "lock-closed" },
+};

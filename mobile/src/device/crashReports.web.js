@@ -1,0 +1,4 @@
+// Crashlytics has no browser version.
+export function setCrashUser() {}
+
+export function reportCrash() {}

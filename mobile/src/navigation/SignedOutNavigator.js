@@ -1,0 +1,13 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import SignInScreen from "../screens/SignInScreen";
+
+const Stack = createNativeStackNavigator();
+
+export default function SignedOutNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+    </Stack.Navigator>
+  );
+}
