@@ -24,6 +24,7 @@ const unfinishedRecord = prepareOne((db, $) =>
     .select("date")
     .where("userId", "=", $.userId)
     .where("date", ">=", $.firstDate)
+    .where("date", "<=", $.lastDate)
     .where("closesAt", ">", $.now)
     .where("closedAt", "is", null)
     .where("checkOutAt", "is", null),
@@ -33,6 +34,7 @@ const utcDay = (instant) => isoOrNull(instant).slice(0, 10);
 
 /** Dates before this one have closed at every site. */
 export const earliestOpenDate = (now) => utcDay(now - ZONE_LEAD_MS);
+const latestOpenDate = (now) => utcDay(now + ZONE_LEAD_MS);
 
 /** The clock decides as well as the closing job, so that a late job changes no answer. */
 const closedAtOf = (record, now) =>
@@ -62,7 +64,7 @@ const blankRecord = (account, workday) => ({
  */
 export async function findCurrentDay(executor, account, now) {
   const workday = workdayAt(account, now);
-  const lastDate = utcDay(now + ZONE_LEAD_MS);
+  const lastDate = latestOpenDate(now);
   const records = await latestRecords(executor, { userId: account.id, lastDate });
   const [latest] = records;
   const stillCurrent = latest && (now < latest.closesAt || latest.date >= workday.date);
@@ -83,9 +85,8 @@ export async function findCurrentDay(executor, account, now) {
 
 export async function isCheckedIn(executor, userId) {
   const now = Date.now();
-  return Boolean(
-    await unfinishedRecord(executor, { userId, now, firstDate: earliestOpenDate(now) }),
-  );
+  const dates = { firstDate: earliestOpenDate(now), lastDate: latestOpenDate(now) };
+  return Boolean(await unfinishedRecord(executor, { userId, now, ...dates }));
 }
 
 const toPunch = (record, kind) =>
