@@ -7,8 +7,9 @@ import { PlainError } from "./errors.js";
 
 const LOG_LEVELS = ["trace", "debug", "info", "warn", "error", "fatal", "silent"];
 
-const isAddressOrRange = (text) =>
-  isIP(text) > 0 || z.union([z.cidrv4(), z.cidrv6()]).safeParse(text).success;
+// Trusting every address would let any client choose its own.
+const addressRange = z.union([z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith("/0"));
+const isAddressOrRange = (text) => isIP(text) > 0 || addressRange.safeParse(text).success;
 
 const environmentSchema = z.object({
   PORT: z
