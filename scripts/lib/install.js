@@ -2,7 +2,7 @@ import { createRequire } from "node:module";
 import path from "node:path";
 import { readIfPresent } from "./files.js";
 import { ROOT } from "./paths.js";
-import { StepFailure, TO_STDERR, progress, run, runNode } from "./processes.js";
+import { StepFailure, TO_STDERR, progress, run } from "./processes.js";
 
 const HEARTBEAT_SECONDS = 10;
 
@@ -33,6 +33,12 @@ function sqliteDriverLoads() {
   }
 }
 
+/** The program and arguments that run npm. Windows can spawn only its script, not `npm` itself. */
+export function npmCommand(args) {
+  const script = process.env.npm_execpath;
+  return script ? [process.execPath, [script, ...args]] : ["npm", args];
+}
+
 async function npmStep(title, args) {
   progress(title);
   let seconds = 0;
@@ -43,12 +49,8 @@ async function npmStep(title, args) {
   // A surrounding `npm install --global` or `npm pack --dry-run` hands its mode down.
   const local = [...args, "--global=false", "--dry-run=false", "--loglevel=error", "--no-progress"];
   const options = { cwd: ROOT, stdio: TO_STDERR, env: { JOBS: "max", ...process.env } };
-  // Windows has no npm program to spawn, only a batch file; its script works everywhere.
-  const npmScript = process.env.npm_execpath;
   try {
-    const code = npmScript
-      ? await runNode([npmScript, ...local], options)
-      : await run("npm", local, options);
+    const code = await run(...npmCommand(local), options);
     if (code !== 0) throw new StepFailure(`\`npm ${args[0]}\` failed; its reason is above.`);
   } finally {
     clearInterval(heartbeat);

@@ -1,6 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import os from "node:os";
+import readline from "node:readline";
 
 export const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 
@@ -16,10 +17,14 @@ export function progress(text) {
 
 let stopRequested = false;
 
-/** Runs a program to its end, passing on any request to stop, and gives its exit code. */
-export async function run(program, args, options) {
+/**
+ * Runs a program to its end, passing on any request to stop, and gives its exit code.
+ * `onLine` gets each line of a piped standard output.
+ */
+export async function run(program, args, { onLine, ...options } = {}) {
   if (stopRequested) throw new StepFailure("Stopped.");
   const child = spawn(program, args, { stdio: "inherit", ...options });
+  if (onLine) readline.createInterface(child.stdout).on("line", onLine);
   const passOn = (signal) => {
     stopRequested = true;
     child.kill(signal);

@@ -1,0 +1,75 @@
+import { spawnSync } from "node:child_process";
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
+import { removeTree } from "./lib/files.js";
+import { installServer } from "./lib/install.js";
+import { OAG } from "./lib/paths.js";
+import { STOP_SIGNALS, StepFailure, progress, runNode, runScript } from "./lib/processes.js";
+import { buildWebIfStale } from "./lib/webBuild.js";
+
+const SUPERVISOR = { code: "SUP001", name: "Demo Supervisor", role: "supervisor" };
+const OPERATOR = { code: "OP001", name: "Demo Operator", role: "operator", supervisor: "SUP001" };
+
+function addPerson(person, options) {
+  const details = Object.entries({ ...person, department: "Operations", site: "Demo Site" });
+  const args = [OAG, "user", "add", ...details.flatMap(([name, value]) => [`--${name}`, value])];
+  const { status, stdout, stderr } = spawnSync(process.execPath, args, options);
+  if (status !== 0) throw new StepFailure(`The demo could not be set up. ${stderr}`.trim());
+  return { ...person, password: String(stdout).trim() };
+}
+
+function invitation(url, operator, supervisor) {
+  return `
+The demo is running at ${url}
+
+  Operator     Employee ID: ${operator.code}    Password: ${operator.password}
+  Supervisor   Employee ID: ${supervisor.code}   Password: ${supervisor.password}
+
+Press Ctrl+C to stop it. Everything entered is then deleted.`;
+}
+
+/** The owner's PORT is the only setting that the demo takes, so it cannot touch real records. */
+async function chosenPort() {
+  const { loadSettings } = await import("../server/settings.js");
+  try {
+    return loadSettings().port;
+  } catch (error) {
+    throw new StepFailure(error.message);
+  }
+}
+
+await runScript(async () => {
+  await installServer();
+  await buildWebIfStale();
+  const port = await chosenPort();
+
+  // From here on, a stop signal ends the server first and this script only once it has tidied up.
+  for (const signal of STOP_SIGNALS) process.on(signal, () => {});
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), "oag-demo-"));
+  try {
+    const options = {
+      cwd: folder,
+      env: {
+        ...process.env,
+        PORT: String(port),
+        HOST: "127.0.0.1",
+        DATA_DIR: folder,
+        DATABASE_URL: undefined,
+        TRUST_PROXY: undefined,
+        LOG_LEVEL: process.env.LOG_LEVEL || "warn",
+      },
+    };
+    const supervisor = addPerson(SUPERVISOR, options);
+    const operator = addPerson(OPERATOR, options);
+
+    function onLine(line) {
+      const url = /^Listening on (\S+)/.exec(line)?.[1];
+      if (url) console.log(invitation(url, operator, supervisor));
+      else progress(line);
+    }
+    return await runNode([OAG, "serve"], { ...options, stdio: ["ignore", "pipe", 2], onLine });
+  } finally {
+    removeTree(folder);
+  }
+});
