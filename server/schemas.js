@@ -35,12 +35,13 @@ export const errorSchema = z
   .meta({ id: "Error" });
 
 /** The responses for these error codes, keyed by status. */
-export function refusals(codes, extraFields = {}) {
+export function refusals(codes, extraFields) {
   const statuses = new Set(codes.map((code) => API_ERRORS[code].status));
   return Object.fromEntries(
     [...statuses].map((status) => {
       const matching = codes.filter((code) => API_ERRORS[code].status === status);
-      const schema = errorSchema.extend({ code: z.enum(matching), ...extraFields });
+      const shape = extraFields ? errorSchema.extend(extraFields) : errorSchema;
+      const schema = shape.refine(({ code }) => matching.includes(code));
       return [status, schema.describe(matching.join(", "))];
     }),
   );

@@ -41,7 +41,7 @@ export function spawnNode(args, env, { limits } = {}) {
   return { pid: child.pid, exited, listening, stop };
 }
 
-export async function spawnServer(env, options) {
-  const server = spawnNode([OAG, "serve"], env, options);
+export async function spawnServer(env, { nodeFlags = [], limits } = {}) {
+  const server = spawnNode([...nodeFlags, OAG, "serve"], env, { limits });
   return { ...server, url: await server.listening() };
 }
