@@ -26,7 +26,7 @@ export default function SignInScreen() {
   const scroller = useRef(null);
   const password = useRef(null);
 
-  // The button comes last, so the end of the page is just above the keyboard.
+  // The button is at the end of the page.
   const keepButtonInSight = () => Keyboard.isVisible() && scroller.current.scrollToEnd();
 
   return (
@@ -55,9 +55,7 @@ export default function SignInScreen() {
         <View style={surfaces.card}>
           <View>
             <Text style={textStyles.title}>Welcome</Text>
-            <Text style={textStyles.secondary}>
-              Forgotten your password? Your administrator can reset it.
-            </Text>
+            <Text style={textStyles.secondary}>Sign in with your work account</Text>
           </View>
           <TextField
             label="Employee ID"
@@ -79,6 +77,9 @@ export default function SignInScreen() {
           />
           <Notice text={form.message ?? notice} />
           <Button label="Sign in" busy={form.busy} onPress={form.submit} />
+          <Text style={[textStyles.caption, styles.centred]}>
+            Forgotten your password? Your administrator can reset it.
+          </Text>
         </View>
       </Scroller>
     </KeyboardSafeView>
@@ -88,6 +89,7 @@ export default function SignInScreen() {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: space.xl, justifyContent: "center" },
   brand: { alignItems: "center", gap: space.sm },
+  centred: { textAlign: "center" },
   title: { color: palette.onNavy, fontSize: 24, fontWeight: "800", textAlign: "center" },
   subtitle: { color: palette.onNavySoft, fontSize: 14, textAlign: "center" },
 });

@@ -30,7 +30,7 @@ export function accuracyWarning(fix) {
   const doubt =
     fix.accuracyM === 0
       ? "The accuracy of this location is unknown."
-      : `This location may be off by more than ${GOOD_ACCURACY_M} m.`;
+      : `This location may be off by more than ${GOOD_ACCURACY_M}\u00A0m.`;
   return `${doubt} Try again outdoors, or confirm with this one.`;
 }
 

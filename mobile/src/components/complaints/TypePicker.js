@@ -39,7 +39,13 @@ const styles = StyleSheet.create({
     flex: 1,
     // No height on a phone: on iOS the picker is a tall wheel.
     ...Platform.select({
-      web: { backgroundColor: palette.clear, borderWidth: 0, minHeight: 50, minWidth: 0 },
+      web: {
+        fontFamily: "System",
+        backgroundColor: palette.clear,
+        borderWidth: 0,
+        minHeight: 50,
+        minWidth: 0,
+      },
     }),
   },
 });

@@ -6,6 +6,11 @@ import { useSession } from "../../store/session";
 import { createStatusChanger, draftRemark, useRemarkDrafts } from "../../store/statusChange";
 import { useComplaint } from "./useComplaint";
 
+function stillNeeded(problems, remark) {
+  if (problems.status) return "Still needed: a new status";
+  return remark.trim() ? "Correct the remark to save" : "Still needed: a remark";
+}
+
 /** Everything that the Update dialog shows and does. */
 export function useStatusUpdate(listed) {
   const online = useOnline();
@@ -22,6 +27,7 @@ export function useStatusUpdate(listed) {
 
   const choices = isGone ? [] : nextStatuses(complaint.status);
   const status = choices.includes(picked) ? picked : null;
+  const lastChange = complaint.history?.at(-1);
   const problems = statusChangeProblems({ status, remark });
 
   async function save() {
@@ -44,14 +50,14 @@ export function useStatusUpdate(listed) {
     complaint,
     history: { error, onRetry: reload },
     isGone,
-    changeByOthers: complaint.status === listed.status ? null : complaint.history.at(-1),
+    changeByOthers: lastChange?.at > listed.updatedAt ? lastChange : null,
     choices,
     status,
     choose: setPicked,
     remark,
     setRemark: (text) => sending.current || draftRemark(listed.id, text),
     remarkProblem: problems?.remark,
-    needed: choices.length > 0 && (problems?.status ?? problems?.remark),
+    needed: choices.length > 0 && problems && stillNeeded(problems, remark),
     canSave: online && !problems,
     save,
     busy: false,

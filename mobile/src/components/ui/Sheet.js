@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { corners, space } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import { textStyles } from "../../constants/textStyles";
+import { hideToast } from "../../store/toast";
 import Button from "./Button";
 import Icon from "./Icon";
 import KeyboardSafeView from "./KeyboardSafeView";
@@ -14,9 +15,9 @@ import { useLeaveOnSuccess } from "./useLeaveOnSuccess";
 
 /**
  * A dialog screen. It cannot be left while `action.busy`. Given `success`, it closes and toasts it.
- * `notes` stay in sight above the buttons, however long the content is.
+ * `notes` stay in sight above the buttons. A `tall` sheet keeps still as content arrives.
  */
-export default function Sheet({ icon, title, action, notes, success, scrollRef, children }) {
+export default function Sheet({ icon, title, action, notes, success, tall, scrollRef, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
@@ -24,6 +25,8 @@ export default function Sheet({ icon, title, action, notes, success, scrollRef, 
   useLeaveOnSuccess(action.busy, success);
 
   useEffect(() => {
+    // An earlier success must not seem to be this dialog's.
+    hideToast();
     if (Platform.OS === "web") sheet.current.focus();
   }, []);
 
@@ -33,7 +36,7 @@ export default function Sheet({ icon, title, action, notes, success, scrollRef, 
         aria-hidden
         tabIndex={-1}
         onPress={close}
-        style={[styles.outside, { minHeight: insets.top + space.gutter }]}
+        style={[!tall && styles.grow, { minHeight: insets.top + space.gutter }]}
       />
       <View
         ref={sheet}
@@ -42,7 +45,7 @@ export default function Sheet({ icon, title, action, notes, success, scrollRef, 
         aria-label={title}
         tabIndex={-1}
         onKeyUp={({ key }) => key === "Escape" && close()}
-        style={[styles.sheet, { paddingBottom: insets.bottom + space.gutter }]}
+        style={[styles.sheet, tall && styles.grow, { paddingBottom: insets.bottom + space.gutter }]}
       >
         <View style={styles.handle} />
         <View style={styles.header}>
@@ -51,9 +54,7 @@ export default function Sheet({ icon, title, action, notes, success, scrollRef, 
             {title}
           </Text>
         </View>
-        <Scroller ref={scrollRef} style={styles.content}>
-          {children}
-        </Scroller>
+        <Scroller ref={scrollRef}>{children}</Scroller>
         <View style={styles.footer}>
           {notes}
           <View style={styles.buttons}>
@@ -74,7 +75,7 @@ export default function Sheet({ icon, title, action, notes, success, scrollRef, 
 
 const styles = StyleSheet.create({
   scrim: { backgroundColor: palette.scrim },
-  outside: { flexGrow: 1 },
+  grow: { flexGrow: 1 },
   sheet: {
     backgroundColor: palette.card,
     borderTopLeftRadius: corners.sheet,
@@ -101,7 +102,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   title: { flex: 1 },
-  content: { flexGrow: 0, flexShrink: 1 },
   footer: {
     borderTopColor: palette.well,
     borderTopWidth: 1,

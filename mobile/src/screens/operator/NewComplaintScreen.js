@@ -39,8 +39,8 @@ export default function NewComplaintScreen() {
           <TextField
             label="Description"
             icon="create-outline"
-            placeholder="What happened, and when?"
-            hint={`At least ${DESCRIPTION_MIN} characters. Your supervisor will read this.`}
+            placeholder="Tell your supervisor what happened, and when"
+            hint={`At least ${DESCRIPTION_MIN} characters`}
             limit={DESCRIPTION_MAX}
             lines={6}
             {...form.field("description")}

@@ -33,6 +33,7 @@ export default function UpdateDialog({ route }) {
     <Sheet
       icon="create-outline"
       title="Update complaint"
+      tall
       success={update.success}
       action={{ label: "Save", busy, disabled: !update.canSave, onPress: update.save }}
       notes={
@@ -66,7 +67,7 @@ export default function UpdateDialog({ route }) {
       <TextField
         label="Remark"
         icon="chatbox-outline"
-        placeholder={isResolved(status) ? "How was it resolved?" : "Optional"}
+        placeholder={isResolved(status) ? "Tell the operator how it was resolved" : "Optional"}
         hint="The operator will read this."
         limit={REMARK_MAX}
         lines={2}

@@ -1,0 +1,42 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import axe from "axe-core";
+import { describeInChromium } from "./support/suite.js";
+import { tour } from "./support/tour.js";
+
+// Runs in the page.
+async function findFaults() {
+  const { violations } = await window.axe.run();
+  const serious = violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  const controls = document.querySelectorAll(
+    ":is([role=button], [role=radio], [role=tab], input, select, textarea):not([inert] *)",
+  );
+  const awkward = [...controls]
+    .filter((control) => {
+      const { width, height, left, right } = control.getBoundingClientRect();
+      return width < 48 || height < 48 || left < 0 || right > window.innerWidth;
+    })
+    .map((control) => `too small or cut off: ${control.ariaLabel}`);
+  return [...serious, ...awkward];
+}
+
+describeInChromium("Accessibility in Chromium", (app) => {
+  test("every screen at 320 px passes axe-core, with whole 48 px controls", async (t) => {
+    const phone = await app.open(t, { viewport: { width: 320, height: 568 } });
+    await phone.page.evaluate(axe.source);
+    const faults = [];
+    await tour(app, phone, async (state) => {
+      faults.push(...(await phone.page.evaluate(findFaults)).map((fault) => `${state}: ${fault}`));
+    });
+    assert.deepEqual(faults, []);
+  });
+
+  test("a wide window keeps the app to a centred column", async (t) => {
+    const { operator } = await app.addTeam();
+    const phone = await app.signedIn(t, operator, { viewport: { width: 1400, height: 900 } });
+    const { x, width } = await phone.page.getByRole("tablist").boundingBox();
+    assert.deepEqual([x, width], [420, 560]);
+  });
+});

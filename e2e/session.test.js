@@ -1,0 +1,94 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { refused } from "../server/testing/client.js";
+import { PASSWORD } from "../server/testing/people.js";
+import { describeInChromium } from "./support/suite.js";
+
+const storedIn = (phone) => phone.page.evaluate(() => ({ ...localStorage, ...sessionStorage }));
+
+describeInChromium("Sessions in Chromium", (app) => {
+  test("a day's work by accounts that the command made survives a restart", async (t) => {
+    async function add(employeeCode, ...more) {
+      const where = ["--department", "Stores", "--site", "Main Yard"];
+      const who = ["--code", employeeCode, "--name", `Test ${employeeCode}`];
+      return { employeeCode, password: await app.oag("user", "add", ...who, ...where, ...more) };
+    }
+    const supervisor = await add("S01", "--role", "supervisor");
+    const operator = await add("00123", "--role", "operator", "--supervisor", "S01");
+
+    const operators = await app.signedIn(t, operator);
+    await operators.punch("Check in");
+    await operators.punch("Check out");
+    await operators.fileComplaint("Accommodation", "The hostel has had no water since Monday");
+    await operators.see("Complaint submitted");
+    const supervisors = await app.signedIn(t, supervisor);
+    await supervisors.updateFirstCard("Acknowledgement");
+    await supervisors.see("Status changed to Acknowledgement");
+    await supervisors.updateFirstCard("Resolved", "The pump is mended");
+    await supervisors.see("Status changed to Resolved");
+
+    await app.restart();
+    const later = await app.signedIn(t, operator);
+    await later.see("Completed");
+    await later.openTab("My Complaints");
+    await later.cards.click();
+    await later.see("The pump is mended");
+  });
+
+  test("the keyboard alone signs in", async (t) => {
+    const { supervisor } = await app.addTeam();
+    const phone = await app.open(t);
+    await phone.field("Employee ID").focus();
+    await phone.page.keyboard.type(`${supervisor.employeeCode}\n${PASSWORD}\n`);
+    await phone.see("Dashboard");
+  });
+
+  test("a reload stays signed in, and shows the cached day if the API is away", async (t) => {
+    const phone = await app.signedIn(t, (await app.addTeam()).operator);
+    await phone.see("Not Started");
+    await phone.page.route(/\/(me|attendance)/, (route) => route.abort());
+    await phone.page.reload();
+    await phone.see(/^No connection\. Last updated/);
+    await phone.see("Test Operator");
+    await phone.see("Not Started");
+  });
+
+  test("signing out ends the token and leaves nothing in the browser", async (t) => {
+    const phone = await app.signedIn(t, (await app.addTeam()).operator);
+    await phone.see("Not Started");
+    const { token } = JSON.parse((await storedIn(phone))["oag.session"]);
+    assert.equal(await phone.page.evaluate(() => localStorage.length), 0);
+    await Promise.all([phone.page.waitForResponse("**/logout"), phone.fromMenu("Sign out")]);
+    await phone.button("Sign in").waitFor();
+    assert.deepEqual(await storedIn(phone), {});
+    await refused(app.api.me({ token }), "SESSION_EXPIRED");
+  });
+
+  for (const [command, message] of [
+    ["reset-password", "Session expired"],
+    ["disable", "Account disabled"],
+  ]) {
+    test(`after \`user ${command}\`, an open dialog gives way to "${message}"`, async (t) => {
+      const { operator } = await app.addTeam();
+      const phone = await app.signedIn(t, operator);
+      await phone.tap("Check in");
+      await phone.takePhoto();
+      await app.oag("user", command, operator.employeeCode);
+      await phone.tap("Confirm");
+      await phone.button("Sign in").waitFor();
+      await phone.see(message);
+    });
+  }
+
+  test("a Wi-Fi portal's page is no success, and signs nobody out", async (t) => {
+    const phone = await app.signedIn(t, (await app.addTeam()).operator);
+    await phone.see("Not Started");
+    await phone.page.route("**/attendance/**", (route) =>
+      route.fulfill({ contentType: "text/html", body: "<h1>Accept the terms</h1>" }),
+    );
+    await phone.punch("Check in");
+    await phone.see(/sign-in page/);
+    await phone.tap("Cancel");
+    await phone.see("Not Started");
+  });
+});
