@@ -37,7 +37,7 @@ export async function print(text, { durable = false } = {}) {
 /** Prints records as aligned columns; `columns` maps each heading to its field. */
 export function printTable(columns, records) {
   const fields = Object.values(columns);
-  const cellsOf = (record) => fields.map((field) => record[field] ?? "-");
+  const cellsOf = (record) => fields.map((field) => record[field]?.normalize() ?? "-");
   const rows = [Object.keys(columns), ...records.map(cellsOf)];
   const widths = fields.map((_, at) => rows.reduce((max, row) => Math.max(max, row[at].length), 0));
   const lineOf = (row) => row.map((cell, at) => cell.padEnd(widths[at])).join("  ");

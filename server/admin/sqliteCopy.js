@@ -32,16 +32,19 @@ export const copyDatabase = (source, target, afterStep) =>
     });
   });
 
-/** Copies `source` to a new file that is checked, on disk, and needs no side files. */
+/** Reads every page of `file`, and refuses it under the name `label` if one is damaged. */
+export const checkSound = (file, label = file) =>
+  withSqlite(file, (handle) => {
+    const verdict = handle.pragma("quick_check(1)", { simple: true });
+    if (verdict !== "ok") throw new PlainError(`${label} is damaged: ${verdict}`);
+  });
+
+/** Copies `source` to a new file that is on disk and needs no side files. */
 export async function copyToNewFile(source, target) {
   const descriptor = openSync(target, "wx", 0o600);
   try {
     await copyDatabase(source, target, () => fdatasyncSync(descriptor));
-    await withSqlite(target, (copy) => {
-      const verdict = copy.pragma("quick_check(1)", { simple: true });
-      if (verdict !== "ok") throw new PlainError(`${source} is damaged: ${verdict}`);
-      copy.pragma("journal_mode = DELETE");
-    });
+    await withSqlite(target, (copy) => copy.pragma("journal_mode = DELETE"));
     fsyncSync(descriptor);
   } finally {
     closeSync(descriptor);

@@ -4,7 +4,14 @@ import { CsvError, parse } from "csv-parse/sync";
 import { PlainError } from "../errors.js";
 import { readText } from "./text.js";
 
-const STAFF_COLUMNS = ["employeeCode", "name", "role", "department", "site", "supervisorCode"];
+export const STAFF_COLUMNS = [
+  "employeeCode",
+  "name",
+  "role",
+  "department",
+  "site",
+  "supervisorCode",
+];
 const STAFF_ROWS_MAX = 100_000;
 const STAFF_MEGABYTES_MAX = 20;
 
@@ -19,7 +26,7 @@ const COLUMN_BY_HEADING = new Map([
 // What a spreadsheet leaves of a long ID that it took for a number, such as 1.23457E+11.
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
 
-const columnOf = (heading) => COLUMN_BY_HEADING.get(heading.toLowerCase().replace(/[\s_-]/g, ""));
+const columnOf = (heading) => COLUMN_BY_HEADING.get(heading.toLowerCase().replace(/[\s"_-]/g, ""));
 
 const readStaffText = (path) =>
   readText(createReadStream(path), STAFF_MEGABYTES_MAX * 1024 * 1024, {

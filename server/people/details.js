@@ -21,7 +21,7 @@ const codeProblem = (code) =>
   employeeCodeProblem(code) ??
   legibilityProblem(code, "Employee ID") ??
   // Nobody could type it to sign in.
-  (/\p{Cf}/u.test(code.trim()) ? "Employee ID has an invisible character" : null);
+  (/\p{Cf}|[^\S ]/u.test(code.trim()) ? "Employee ID has an invisible character" : null);
 
 const roleName = (text) => text.trim().toLowerCase();
 

@@ -151,13 +151,15 @@ export async function planChanges(executor, requests) {
 
   const { people } = roster;
   const wasEnabled = (person) => person.active && roster.changed(person, ["active"]);
+  // Someone without a role has no sessions to end.
+  const lostRole = (person) => roster.changed(person, ["role"]) && roster.stored(person).role;
   return {
     requested: steps.map(({ person }) => person),
     added: people.filter((person) => !roster.stored(person)),
     updated: people.filter((person) => roster.changed(person)),
     reassigned: people.filter((person) => reassigned.has(person.id)),
     // A disabled person keeps their sessions, so that the app can tell them why it stopped.
-    signedOut: people.filter((person) => roster.changed(person, ["role"]) || wasEnabled(person)),
+    signedOut: people.filter((person) => lostRole(person) || wasEnabled(person)),
     successions,
     newSites: roster.newSites,
   };

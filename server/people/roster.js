@@ -3,7 +3,7 @@ import { matchKey } from "../auth/accounts.js";
 import { newId } from "../db/ids.js";
 import { serverTimeZone } from "../time.js";
 import { CHANGEABLE } from "./queries.js";
-import { newSite } from "./sites.js";
+import { newSite, siteKey } from "./sites.js";
 
 /** Why `person` cannot take operators and complaints; null when they can. */
 export function unfitToSupervise(person) {
@@ -58,7 +58,7 @@ export class Roster {
 
   /** The site of that name, made with the defaults if there is none. */
   site(name) {
-    const key = matchKey(name);
+    const key = siteKey(name);
     if (!this.#sites.has(key)) {
       this.#defaultZone ??= serverTimeZone();
       this.#sites.set(key, newSite(name, this.#defaultZone));

@@ -5,10 +5,15 @@ import { PlainError } from "../errors.js";
 import { isTimeZone, serverTimeZone } from "../time.js";
 import { siteNameProblem } from "./details.js";
 
+// A doubled or no-break space must not make a look-alike site with other hours.
+const tidy = (name) => name.trim().replace(/\s+/g, " ");
+
+export const siteKey = (name) => matchKey(tidy(name));
+
 export const newSite = (name, timeZone = serverTimeZone()) => ({
   id: newId(),
-  name: name.trim(),
-  nameKey: matchKey(name),
+  name: tidy(name),
+  nameKey: siteKey(name),
   timeZone,
   closingTime: DEFAULT_CLOSING_TIME,
 });
@@ -18,7 +23,7 @@ const selectSites = (executor) => executor.selectFrom("sites").selectAll();
 export const listSites = (executor) => selectSites(executor).orderBy("nameKey").execute();
 
 const findSite = (executor, name) =>
-  selectSites(executor).where("nameKey", "=", matchKey(name)).executeTakeFirst();
+  selectSites(executor).where("nameKey", "=", siteKey(name)).executeTakeFirst();
 
 export async function requireSite(executor, name) {
   const site = await findSite(executor, name);

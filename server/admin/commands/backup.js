@@ -7,7 +7,13 @@ import { hasAccounts } from "../../people/queries.js";
 import { loadSettings } from "../../settings.js";
 import { beforeCreating, withDatabase } from "../database.js";
 import { confirm } from "../output.js";
-import { copyDatabase, copyToNewFile, inScratchFolder, syncFolder } from "../sqliteCopy.js";
+import {
+  checkSound,
+  copyDatabase,
+  copyToNewFile,
+  inScratchFolder,
+  syncFolder,
+} from "../sqliteCopy.js";
 
 const LOCK_WAIT_MS = 5000;
 
@@ -31,6 +37,7 @@ export async function backUp(file) {
   await inScratchFolder(folder, async (scratch) => {
     const copy = path.join(scratch, path.basename(target));
     await copyToNewFile(source, copy);
+    await checkSound(copy, source);
     // Claims the name, which a rename alone would take from a file that appeared meanwhile.
     writeFileSync(target, "", { flag: "wx" });
     renameSync(copy, target);
@@ -77,6 +84,7 @@ export async function restore(file) {
   const destination = sqliteFile(settings);
   await checkIsBackup(source);
   await refuseIfInUse(destination);
+  await checkSound(source);
 
   createDataDir(settings);
   await inScratchFolder(settings.dataDir, async (dataDir) => {

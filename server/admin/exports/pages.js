@@ -1,4 +1,4 @@
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 250;
 
 /**
  * The rows of `query`, a page at a time in the order of two columns that identify a row. Each page

@@ -1,0 +1,122 @@
+import assert from "node:assert/strict";
+import { writeFileSync } from "node:fs";
+import path from "node:path";
+import { test } from "node:test";
+import { gzipSync } from "node:zlib";
+import { stringify } from "csv-stringify/sync";
+import fc from "fast-check";
+import { PlainError } from "../errors.js";
+import { temporaryDir } from "../testing/databases.js";
+import { readStaffFile, STAFF_COLUMNS } from "./staffFile.js";
+import { STAFF_HEADER as HEADER } from "./testing/oag.js";
+
+const PEOPLE = [
+  ["007", "Tést, Öperator", "operator", "Crane; night", "North Yard", "S1"],
+  ["S1", 'Test "Lead" 監督', "supervisor", "Operations", "North Yard", ""],
+];
+const ROW = "7,Test Operator,operator,Crane,Yard,S1";
+
+const saved = (options, headings = STAFF_COLUMNS) => stringify([headings, ...PEOPLE], options);
+const cellsOf = (rows) => rows.map((row) => STAFF_COLUMNS.map((column) => row[column]));
+
+function read(t, content) {
+  const file = path.join(temporaryDir(t), "staff.csv");
+  writeFileSync(file, content);
+  return readStaffFile(file);
+}
+
+const READABLE = {
+  commas: saved(),
+  "semicolons, a byte-order mark and CRLF": saved({
+    delimiter: ";",
+    bom: true,
+    record_delimiter: "\r\n",
+  }),
+  tabs: saved({ delimiter: "\t" }),
+  pipes: saved({ delimiter: "|" }),
+  "old Mac line endings": saved({ record_delimiter: "\r" }),
+  "every cell quoted": saved({ delimiter: ";", quoted: true, quoted_empty: true }),
+  "spaces around cells": saved({ delimiter: " , ", quoted: true }),
+  "Excel's separator hint": `sep=;\n${saved({ delimiter: ";" })}`,
+  "a title with commas, quotes and a heading": `Staff, "all" 6" tall\nSite,North\n\n${saved()}`,
+  "empty rows": saved().replaceAll("\n", "\n,,,,,\n\n  \n"),
+  "no last cell and no last line ending": saved().slice(0, -2),
+  "other spellings of the headings": saved({}, [
+    " Employee ID",
+    "NAME",
+    "Role ",
+    "department",
+    "Site",
+    "supervisor_code",
+  ]),
+  "columns reordered among others": stringify([
+    ["", "Date of\njoining", ...STAFF_COLUMNS.toReversed()],
+    ...PEOPLE.map((cells) => ["1", "2020", ...cells.toReversed()]),
+  ]),
+};
+for (const [form, content] of Object.entries(READABLE)) {
+  test(`reads a list with ${form}`, async (t) => {
+    const rows = await read(t, content);
+    assert.deepEqual(cellsOf(rows), PEOPLE);
+    assert.ok(rows.every((row) => !row.problem));
+  });
+}
+
+const REFUSED = {
+  "Windows-1252": [Buffer.from(`${HEADER}\né${ROW}`, "latin1"), /not UTF-8.*Windows-1252/],
+  "UTF-16": [Buffer.from(`\uFEFF${saved()}`, "utf16le"), /not UTF-8.*UTF-16.*"CSV UTF-8"/],
+  "UTF-16 without its mark": [Buffer.from(`${HEADER}\n${ROW}`, "utf16le"), /"CSV UTF-8"/],
+  "compressed bytes, as in a workbook": [gzipSync(saved()), /workbooks.*Save As.*"CSV UTF-8"/],
+  nothing: ["", /no header row/],
+  "a header alone": [`${HEADER}\n,,,,,\n`, /lists nobody/],
+  "missing columns": ["Staff\nemployeeCode,name,site\n", /line 2.*lacks role, department, sup/],
+  "two columns for one": [`${HEADER},Employee ID\n${ROW},8`, /two columns stand for employeeCode/],
+  "an unclosed quote": [`${HEADER}\n${ROW}\n"${ROW}\n${ROW}`, /never closed.*after line 2/],
+  "a stray quote that would swallow rows": [
+    `${HEADER},notes\n${ROW},"tall\n${ROW},"short"`,
+    /line 3: a quote/,
+  ],
+  "100,001 rows": [`${HEADER}\n${"1,,,,,\n".repeat(100_001)}`, /more than 100,000 rows/],
+  "more than 20 MB": [Buffer.alloc(20 * 1024 * 1024 + 1), /larger than 20 MB/],
+};
+for (const [form, [content, cause]] of Object.entries(REFUSED)) {
+  test(`refuses a file of ${form}`, (t) =>
+    assert.rejects(read(t, content), (error) => {
+      assert.match(error.message, cause);
+      return error instanceof PlainError;
+    }));
+}
+
+test("takes 100,000 rows, not counting a title or empty ones", async (t) => {
+  const rows = await read(t, `Staff\n${HEADER}\n,,,,,\n${"1,,,,,\n".repeat(100_000)}`);
+  assert.deepEqual([rows.length, rows.at(-1).line], [100_000, 100_003]);
+});
+
+test("numbers each row by the line on which it starts", async (t) => {
+  const lines = ['"Staff', 'list"', "", `${HEADER},notes`, `${ROW},"a`, 'b"', ",,,,,,", "", ROW];
+  for (const ending of ["\n", "\r\n"]) {
+    const rows = await read(t, lines.join(ending));
+    assert.deepEqual(
+      rows.map((row) => row.line),
+      [5, 9],
+    );
+  }
+});
+
+test("marks a row with surplus cells, and an ID that a spreadsheet rounded", async (t) => {
+  const lines = [HEADER, `${ROW},,`, `8,Test, Two${ROW.slice(15)}`, `1.23457E+11${ROW.slice(1)}`];
+  const [padded, shifted, rounded] = await read(t, lines.join("\n"));
+  assert.equal(padded.problem, undefined);
+  assert.match(shifted.problem, /more cells than the header/);
+  assert.match(rounded.problem, /rounded the ID to 1.23457E\+11/);
+});
+
+test("gives back any text that a spreadsheet saved, with any separator", (t) => {
+  const cell = fc.string({ unit: fc.constantFrom(...`aé字😀 ,;|\t"'=\\#`) }).map((s) => `x${s}x`);
+  const table = fc.array(fc.array(cell, { minLength: 6, maxLength: 6 }), { minLength: 1 });
+  const property = fc.asyncProperty(table, fc.constantFrom(...",;\t|"), async (rows, delimiter) => {
+    const content = stringify([STAFF_COLUMNS, ...rows], { delimiter });
+    assert.deepEqual(cellsOf(await read(t, content)), rows);
+  });
+  return fc.assert(property, { seed: 7, numRuns: 60 });
+});
