@@ -11,6 +11,9 @@ import { buildWebIfStale } from "./lib/webBuild.js";
 const SUPERVISOR = { code: "SUP001", name: "Demo Supervisor", role: "supervisor" };
 const OPERATOR = { code: "OP001", name: "Demo Operator", role: "operator", supervisor: "SUP001" };
 
+// Of its owner's settings the demo takes only the port, so it cannot touch real records.
+const DEMO_ENV = { ...process.env, HOST: "127.0.0.1", DATABASE_URL: "", TRUST_PROXY: "" };
+
 function addPerson(person, options) {
   const details = Object.entries({ ...person, department: "Operations", site: "Demo Site" });
   const args = [OAG, "user", "add", ...details.flatMap(([name, value]) => [`--${name}`, value])];
@@ -29,11 +32,10 @@ The demo is running at ${url}
 Press Ctrl+C to stop it. Everything entered is then deleted.`;
 }
 
-/** The owner's PORT is the only setting that the demo takes, so it cannot touch real records. */
 async function chosenPort() {
   const { loadSettings } = await import("../server/settings.js");
   try {
-    return loadSettings().port;
+    return loadSettings({ env: DEMO_ENV }).port;
   } catch (error) {
     throw new StepFailure(error.message);
   }
@@ -48,18 +50,9 @@ await runScript(async () => {
   for (const signal of STOP_SIGNALS) process.on(signal, () => {});
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), "oag-demo-"));
   try {
-    const options = {
-      cwd: folder,
-      env: {
-        ...process.env,
-        PORT: String(port),
-        HOST: "127.0.0.1",
-        DATA_DIR: folder,
-        DATABASE_URL: undefined,
-        TRUST_PROXY: undefined,
-        LOG_LEVEL: process.env.LOG_LEVEL || "warn",
-      },
-    };
+    const LOG_LEVEL = process.env.LOG_LEVEL || "warn";
+    const env = { ...DEMO_ENV, PORT: String(port), DATA_DIR: folder, LOG_LEVEL };
+    const options = { cwd: folder, env };
     const supervisor = addPerson(SUPERVISOR, options);
     const operator = addPerson(OPERATOR, options);
 
