@@ -117,7 +117,7 @@ describe("the generated projects", () => {
   before(async () => {
     app = await prebuild([]);
     // A second run over the first must change nothing twice.
-    await expo(app.mobile, ["prebuild", "--no-install"], SETTINGS);
+    await expo(app.mobile, ["prebuild", "--no-install", "--no-clean"], SETTINGS);
   });
 
   test("Android is portrait and light, with no backup and no plain HTTP", () => {
