@@ -16,6 +16,8 @@ const STAFF_ROWS_MAX = 100_000;
 const STAFF_MEGABYTES_MAX = 20;
 
 const SEPARATORS = [",", ";", "\t", "|"];
+// A sheet can end in a million of these, which the parser skips far faster as blank lines.
+const EMPTY_ROW = new RegExp(`^[ ${SEPARATORS.join("")}]+$`, "gm");
 const HEADER_SEARCH_ROWS = 50;
 const COLUMN_BY_HEADING = new Map([
   ...STAFF_COLUMNS.map((column) => [column.toLowerCase(), column]),
@@ -85,15 +87,16 @@ function toRow(cells, columns, line) {
 
 /** Each row has the six columns as text, its `line`, and a `problem` if it is misshapen. */
 export async function readStaffFile(path) {
-  const text = (await readStaffText(path)).replace(/\r\n?/g, "\n");
+  const text = (await readStaffText(path)).replace(/\r\n?/g, "\n").replace(EMPTY_ROW, "");
   const header = findHeader(text);
   const problem = headerProblem(header);
   if (problem) throw new PlainError(`${path} ${problem}`);
 
   const { columns, delimiter } = header;
   // Blanking the title keeps the line numbers, and keeps its quotes from the strict parser.
-  const title = new RegExp(`^([^\\n]*\\n){${header.line - 1}}`);
-  const table = text.replace(title, "\n".repeat(header.line - 1));
+  let start = 0;
+  for (let line = 1; line < header.line; line++) start = text.indexOf("\n", start) + 1;
+  const table = "\n".repeat(header.line - 1) + text.slice(start);
   let lastGoodLine = header.line;
   let rows;
   try {

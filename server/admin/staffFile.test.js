@@ -92,6 +92,11 @@ test("takes 100,000 rows, not counting a title or empty ones", async (t) => {
   assert.deepEqual([rows.length, rows.at(-1).line], [100_000, 100_003]);
 });
 
+test("finds the header below any number of empty rows", async (t) => {
+  const [row] = await read(t, `${",\n".repeat(1_000_000)}${HEADER}\n${ROW}`);
+  assert.deepEqual([row.name, row.line], ["Test Operator", 1_000_002]);
+});
+
 test("numbers each row by the line on which it starts", async (t) => {
   const lines = ['"Staff', 'list"', "", `${HEADER},notes`, `${ROW},"a`, 'b"', ",,,,,,", "", ROW];
   for (const ending of ["\n", "\r\n"]) {

@@ -32,6 +32,9 @@ function roleProblem(role) {
   return `${unusable ?? `Role "${role}" is unknown`}: ${choices}`;
 }
 
+/** Null for text that is safe to look up and to quote in a message. */
+export const referenceProblem = lineProblem("Code");
+
 export const siteNameProblem = lineProblem("Site");
 
 const PROBLEM_BY_FIELD = Object.entries({

@@ -6,7 +6,7 @@ import { ROLE } from "#rules";
 import { isCheckedIn } from "../attendance/days.js";
 import { matchKey } from "../auth/accounts.js";
 import { PlainError } from "../errors.js";
-import { detailProblems, toRole } from "./details.js";
+import { detailProblems, referenceProblem, toRole } from "./details.js";
 import { findPeople, findUnresolvedPairs } from "./queries.js";
 import { Roster, unfitToSupervise } from "./roster.js";
 import { listSites } from "./sites.js";
@@ -21,7 +21,7 @@ async function readRoster(executor, requests) {
     request.supervisorCode,
     request.successorCode,
   ]);
-  const storable = [...new Set(codes)].filter((code) => code && !code.includes("\0"));
+  const storable = [...new Set(codes)].filter((code) => !referenceProblem(code));
   const roster = new Roster(await listSites(executor));
   roster.include(await findPeople(executor, "codeKey", storable.map(matchKey)));
   return roster;
@@ -34,7 +34,7 @@ function applyDetails(roster, requests, refuse) {
     const { employeeCode, name, role, department, site, active, mustExist } = request;
     const problems = request.problem ? [request.problem] : detailProblems(request);
     for (const problem of problems) refuse(request, problem);
-    if (!employeeCode.trim()) continue;
+    if (referenceProblem(employeeCode)) continue;
 
     const found = roster.find(employeeCode);
     if (steps.has(found)) {
@@ -57,11 +57,12 @@ function applyDetails(roster, requests, refuse) {
 }
 
 function findSupervisor(roster, { request, person }, { code, label }, refuse) {
-  if (!code?.trim() || request.problem) return undefined;
+  // A code that is absent needs no answer, and a malformed one has had its own.
+  if (request.problem || referenceProblem(code)) return undefined;
   const chosen = roster.find(code);
   const problem = chosen === person ? "must be somebody else" : unfitToSupervise(chosen);
   if (!problem) return chosen;
-  refuse(request, `${label} ${JSON.stringify(code)} ${problem}`);
+  refuse(request, `${label} "${code}" ${problem}`);
   return undefined;
 }
 

@@ -7,8 +7,8 @@ import path from "node:path";
 import { buffer } from "node:stream/consumers";
 import { parse } from "csv-parse/sync";
 import { temporaryDir } from "../../testing/databases.js";
+import { OAG } from "../../testing/process.js";
 
-const OAG = path.join(import.meta.dirname, "../oag.js");
 export const STAFF_HEADER = "employeeCode,name,role,department,site,supervisorCode";
 
 export const readCsv = (text) => parse(text, { bom: true, columns: true });
