@@ -46,7 +46,8 @@ function onAnswer(response) {
 
 function onNoAnswer(cause) {
   if (cause instanceof ApiError) throw cause;
-  return deliverFailure(cause.config?.sentToken, new ApiError({ code: LOCAL_ERROR.NO_CONNECTION }));
+  const sentToken = cause.config ? cause.config.sentToken : bearerToken();
+  return deliverFailure(sentToken, new ApiError({ code: LOCAL_ERROR.NO_CONNECTION }));
 }
 
 http.interceptors.request.use(addressAndSign, null, { synchronous: true });

@@ -3,8 +3,16 @@ import { create } from "zustand";
 import { getToday, postPunch } from "../api/calls";
 import { CACHE, recall, remember } from "./cache";
 
-/** `day` is the server's last word, given at `fetchedAt`; `error` is the last refresh's. */
-export const useAttendance = create(() => ({ day: null, fetchedAt: null, error: null }));
+/**
+ * `day` is the server's last word, given at `fetchedAt`; `error` is the last refresh's.
+ * `turningOver` holds while a new workday has begun and is being fetched.
+ */
+export const useAttendance = create(() => ({
+  day: null,
+  fetchedAt: null,
+  error: null,
+  turningOver: false,
+}));
 
 // Rises with each request and each punch, so that a slow answer never replaces a newer one.
 let latest = 0;
@@ -16,19 +24,25 @@ export const loadCachedDay = async () => useAttendance.setState((await recall(CA
 function showDay(day) {
   latest += 1;
   const fetched = { day, fetchedAt: Date.now() };
-  useAttendance.setState({ ...fetched, error: null });
+  useAttendance.setState({ ...fetched, error: null, turningOver: false });
   remember(CACHE.DAY, fetched);
+}
+
+function isFromEarlierWorkday({ day, fetchedAt }) {
+  const nextDayAt = Date.parse(day?.nextDayAt);
+  return fetchedAt < nextDayAt && nextDayAt <= Date.now();
 }
 
 /** Resolves to the day, or to null if the server did not give it. */
 export async function refreshDay() {
   const request = ++latest;
+  useAttendance.setState((state) => ({ error: null, turningOver: isFromEarlierWorkday(state) }));
   try {
     const day = await getToday();
     if (request === latest) showDay(day);
     return day;
   } catch (error) {
-    if (request === latest) useAttendance.setState({ error });
+    if (request === latest) useAttendance.setState({ error, turningOver: false });
     return null;
   }
 }

@@ -75,7 +75,11 @@ async function runFetch(key, kind, load) {
 function getPage({ from, to, status }, wanted, cursor) {
   const tz = Intl.DateTimeFormat().resolvedOptions().timeZone;
   const limit = Math.min(Math.max(wanted, PAGE_SIZE_DEFAULT), PAGE_SIZE_MAX);
-  return getComplaints({ from, to, status, tz, limit, cursor });
+  const params = { from, to, status, limit, cursor };
+  // A phone may name its zone in a way that the server does not know; the site's then serves.
+  return getComplaints({ ...params, tz }).catch((error) =>
+    error.fields?.tz ? getComplaints(params) : Promise.reject(error),
+  );
 }
 
 /** Fetches again as many rows as are loaded, so that the person keeps their place. */

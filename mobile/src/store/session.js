@@ -65,6 +65,7 @@ async function restoreSession() {
 
   adopt(kept.token, kept.userId);
   const [profile] = await Promise.all([recall(CACHE.PROFILE), loadCachedDay(), loadCachedLists()]);
+  if (bearerToken() !== kept.token) return;
   useSession.setState({ restoring: false, user: profile ?? { id: kept.userId, role: kept.role } });
   refreshProfile();
 }

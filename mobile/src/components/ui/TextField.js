@@ -2,7 +2,7 @@ import { countCharacters } from "@oag/rules";
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
-import { space } from "../../constants/metrics";
+import { space, TOUCH_TARGET } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import { surfaces } from "../../constants/surfaces";
 import Field from "./Field";
@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     flex: 1,
     // Under 16, Safari zooms the page on focus.
     fontSize: 16,
+    minHeight: TOUCH_TARGET,
     minWidth: 0,
     outlineStyle: "solid",
     outlineWidth: 0,

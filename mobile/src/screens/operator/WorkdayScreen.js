@@ -15,7 +15,7 @@ import { refreshProfile, useSession } from "../../store/session";
 
 export default function WorkdayScreen({ navigation }) {
   const user = useSession((state) => state.user);
-  const { day, fetchedAt, error } = useAttendance();
+  const { day, fetchedAt, error, turningOver } = useAttendance();
   const { refreshing, onRefresh: refreshDayByHand } = useRefresh(refreshDay);
   useDayTurnover({ day, error });
 
@@ -36,7 +36,7 @@ export default function WorkdayScreen({ navigation }) {
       >
         {day && <StaleNotice fetchedAt={fetchedAt} error={error} onRetry={onRefresh} />}
         {user?.name && <OperatorCard user={user} />}
-        {day ? (
+        {day && !turningOver ? (
           <TodayCard day={day} onPunch={(kind) => navigation.navigate("Capture", { kind })} />
         ) : (
           <NotLoaded what="today's attendance" error={error} onRetry={onRefresh} />

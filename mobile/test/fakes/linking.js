@@ -1,0 +1,2 @@
+export const openSettings = jest.fn(async () => {});
+export const sendIntent = jest.fn(async () => {});

@@ -1,0 +1,43 @@
+import { AppState, Keyboard } from "react-native";
+
+import { device, resetDevice } from "../fakes/device";
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// The real icon loads its font after mounting, outside any test's control.
+jest.mock("@expo/vector-icons/Ionicons", () => {
+  const glyphs = require("@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json");
+  return ({ name }) => {
+    if (!(name in glyphs)) throw new Error(`No icon is named ${name}`);
+    return null;
+  };
+});
+
+// FlashList's own Jest set-up breaks it; it needs only sizes.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: sized(900),
+    measureFirstChildLayout: sized(900),
+    measureItemLayout: sized(100),
+  };
+});
+
+beforeEach(() => {
+  resetDevice();
+  jest.clearAllMocks();
+  AppState.addEventListener.mockImplementation((_type, listener) => {
+    device.appStateListeners.add(listener);
+    return { remove: () => device.appStateListeners.delete(listener) };
+  });
+  jest.spyOn(Keyboard, "isVisible").mockImplementation(() => device.keyboardIsOpen);
+  for (const level of ["error", "warn"]) {
+    jest.spyOn(console, level).mockImplementation((...words) => device.logged.push(words));
+  }
+});
+
+afterEach(() => expect(device.logged).toEqual([]));
