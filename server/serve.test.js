@@ -5,7 +5,8 @@ import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { accepted, createClient, DRAFT, tally, times } from "./testing/client.js";
 import { describeOnEachDatabase, sqliteBackend } from "./testing/databases.js";
-import { setSite, zoneAtNoon } from "./testing/people.js";
+import { NOON_ZONE } from "./testing/noonZone.js";
+import { setSite } from "./testing/people.js";
 import { makePhoto } from "./testing/photo.js";
 import { freePort } from "./testing/postgres.js";
 import { OAG, spawnNode, spawnServer } from "./testing/process.js";
@@ -24,7 +25,7 @@ async function launch(t, env, options) {
 /** A database with operators at a site that is far from its closing time. */
 async function staffed(t, backend, count) {
   const server = await startServer(t, backend);
-  await setSite(server.db, { timeZone: zoneAtNoon() });
+  await setSite(server.db, { timeZone: NOON_ZONE });
   return { server, operators: await times(count, () => server.addPerson()) };
 }
 

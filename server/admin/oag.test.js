@@ -7,7 +7,8 @@ import { test } from "node:test";
 import { ERROR } from "#rules";
 import { accepted, createClient, refused, times } from "../testing/client.js";
 import { describeOnEachDatabase, sqliteBackend } from "../testing/databases.js";
-import { setSite, zoneAtNoon } from "../testing/people.js";
+import { NOON_ZONE } from "../testing/noonZone.js";
+import { setSite } from "../testing/people.js";
 import { rowsOf, startServer } from "../testing/server.js";
 import { commandLine, readCsv } from "./testing/oag.js";
 
@@ -20,7 +21,7 @@ const STAFF = [
 
 async function startWithCommand(t, backend) {
   const api = await startServer(t, backend);
-  await setSite(api.db, { timeZone: zoneAtNoon() });
+  await setSite(api.db, { timeZone: NOON_ZONE });
   return { api, oag: commandLine(t, api.env) };
 }
 

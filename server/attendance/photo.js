@@ -20,8 +20,9 @@ export async function readPhoto(base64) {
     const image = sharp(jpeg);
     const { width, height } = await image.metadata();
     if (Math.max(width, height) > PHOTO_SIDE_MAX) return { problem: TOO_MANY_PIXELS };
-    // Only decoding to the last row shows a photo that was cut off. A small one is enough.
-    await image.resize(80, 80, { fit: "inside", kernel: "nearest" }).raw().toBuffer();
+    // The last pixel comes only after every row has decoded, which a cut-off photo cannot do.
+    const lastPixel = { left: width - 1, top: height - 1, width: 1, height: 1 };
+    await image.extract(lastPixel).raw().toBuffer();
     return { jpeg };
   } catch {
     return { problem: NOT_A_JPEG };

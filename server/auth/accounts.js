@@ -27,3 +27,6 @@ export const toUser = (account) => ({
   supervisorId: account.supervisorId,
   active: account.active === 1,
 });
+
+export const hasAccounts = async (executor) =>
+  Boolean(await executor.selectFrom("users").select("id").limit(1).executeTakeFirst());

@@ -20,7 +20,8 @@ const pageQuery = (ownerColumn, wantsResolved) =>
       .where(sql`("createdAt", complaints.id) < (${$.createdAt}, ${$.id})`)
       .orderBy("createdAt", "desc")
       .orderBy("complaints.id", "desc")
-      .limit($.rowCount),
+      // One row more tells whether a page follows. A bare parameter would make SQLite plan anew.
+      .limit(sql`${$.limit} + 1`),
   );
 
 const PAGE = mapValues(OWNER_COLUMN, (ownerColumn) =>
@@ -28,14 +29,18 @@ const PAGE = mapValues(OWNER_COLUMN, (ownerColumn) =>
 );
 
 const OLDER_UNRESOLVED = mapValues(OWNER_COLUMN, (ownerColumn) =>
-  prepareOne((db, $) =>
-    db
+  prepareOne((db, $) => {
+    const older = db
       .selectFrom("complaints")
-      .select(({ fn }) => [fn.countAll().as("count"), fn.max("createdAt").as("newestAt")])
       .where(ownerColumn, "=", $.ownerId)
       .where("resolvedAt", "is", null)
-      .where("createdAt", "<", $.startsAt),
-  ),
+      .where("createdAt", "<", $.startsAt);
+    // Asked apart, the newest is one step into the index rather than a comparison for each row.
+    return db.selectNoFrom([
+      older.select(db.fn.countAll().as("count")).as("count"),
+      older.select(db.fn.max("createdAt").as("newestAt")).as("newestAt"),
+    ]);
+  }),
 );
 
 /** One page of the caller's complaints, newest first. */
@@ -50,12 +55,7 @@ export async function listComplaints(db, caller, query) {
   const scope = { ownerId: caller.id, startsAt: startOfDay(from, tz) };
   const rangeEnd = { createdAt: startOfDay(shiftDay(to, 1), tz), id: "" };
   const before = cursor?.last.createdAt < rangeEnd.createdAt ? cursor.last : rangeEnd;
-  // One row more than a page tells whether another page follows.
-  const rows = await PAGE[caller.role][status](db.read, {
-    ...scope,
-    ...before,
-    rowCount: limit + 1,
-  });
+  const rows = await PAGE[caller.role][status](db.read, { ...scope, ...before, limit });
   const older = cursor ? null : await OLDER_UNRESOLVED[caller.role](db.read, scope);
   return {
     items: rows.slice(0, limit).map(toComplaint),

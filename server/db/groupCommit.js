@@ -3,6 +3,16 @@ import { DatabaseUnavailable } from "../errors.js";
 
 const GROUP_MAX = 64;
 const RETRY_MS = 2;
+const SLOW_COMMIT_MS = 3;
+const REST_MAX_MS = 15;
+
+/**
+ * A commit blocks the event loop, and Node accepts only one connection in each turn of it. On a slow
+ * disk, commits without a pause would leave new connections unanswered and every group small.
+ */
+async function restAfter(commitMs) {
+  if (commitMs > SLOW_COMMIT_MS) await sleep(Math.min(commitMs, REST_MAX_MS));
+}
 
 /**
  * Runs writes one after another on SQLite's single writer. Those that arrive together share one
@@ -37,8 +47,10 @@ export function createWriteQueue(writer, waitMs) {
     try {
       const settlers = [];
       for (const job of jobs) settlers.push(await runAlone(job));
+      const startedAt = performance.now();
       writer.run("COMMIT");
       for (const settle of settlers) settle();
+      await restAfter(performance.now() - startedAt);
     } catch (error) {
       for (const job of jobs) job.reject(error);
       if (writer.inTransaction()) writer.run("ROLLBACK");

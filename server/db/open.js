@@ -1,15 +1,15 @@
 import { existsSync } from "node:fs";
 import { DatabaseUnavailable, PlainError } from "../errors.js";
 import { migrate, readSchemaVersion, SCHEMA_VERSION } from "./migrate.js";
-import { connectPostgres } from "./postgres.js";
 import { connectSqlite, createSqliteFile, sqliteFile } from "./sqlite.js";
 
 const COMMAND_WAIT_MS = 30_000;
 
-const missingDatabase = (location) =>
-  new PlainError(
-    `No database found: ${location}. Check the working folder, DATA_DIR and DATABASE_URL.`,
-  );
+export class MissingDatabase extends PlainError {
+  constructor(location) {
+    super(`No database found: ${location}. Check the working folder, DATA_DIR and DATABASE_URL.`);
+  }
+}
 
 /**
  * Connects to a database that exists. A lock is awaited for `waitMs` at most.
@@ -20,21 +20,22 @@ const missingDatabase = (location) =>
  *
  * Both settle after the durable commit, and roll back if `work` throws.
  */
-export const connect = (settings, waitMs = COMMAND_WAIT_MS) =>
-  settings.databaseUrl
-    ? connectPostgres(settings.databaseUrl, waitMs)
-    : connectSqlite(sqliteFile(settings), waitMs);
+export async function connect(settings, waitMs = COMMAND_WAIT_MS) {
+  if (!settings.databaseUrl) return connectSqlite(sqliteFile(settings), waitMs);
+  const { connectPostgres } = await import("./postgres.js");
+  return connectPostgres(settings.databaseUrl, waitMs);
+}
 
 /** Connects and migrates. Only with `create` may the database be new; `created` says if it was. */
 export async function openDatabase(settings, { create = false } = {}) {
   if (!settings.databaseUrl) {
     if (create) createSqliteFile(settings);
-    else if (!existsSync(sqliteFile(settings))) throw missingDatabase(sqliteFile(settings));
+    else if (!existsSync(sqliteFile(settings))) throw new MissingDatabase(sqliteFile(settings));
   }
-  const db = connect(settings);
+  const db = await connect(settings);
   try {
     const version = await readSchemaVersion(db);
-    if (version === 0 && !create) throw missingDatabase(db.location);
+    if (version === 0 && !create) throw new MissingDatabase(db.location);
     const created = version < SCHEMA_VERSION && (await migrate(db)) === 0;
     return { ...db, created };
   } catch (error) {

@@ -12,6 +12,9 @@ const DIALECT = {
   Introspector: SqliteIntrospector,
 };
 const OUTAGE_CODE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|CORRUPT|NOTADB|PROTOCOL)/;
+// Small, since photos would only wash through a larger one; the system caches the file as well.
+const CACHE_KIB = 4096;
+const CHECKPOINT_PAGES = 4000;
 const WAL_KEPT_BYTES = 64 * 1024 * 1024;
 
 export const sqliteFile = (settings) => path.join(settings.dataDir, "oag.sqlite");
@@ -42,10 +45,34 @@ function reportingOutage(action) {
   }
 }
 
+function prepareStatement(handle, sql) {
+  const statement = handle.prepare(sql);
+  if (!statement.reader) {
+    return (parameters) => ({
+      rows: [],
+      numAffectedRows: BigInt(statement.run(parameters).changes),
+    });
+  }
+  // Rows are fetched as arrays, since the driver takes twice as long to make objects of them.
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blankRow = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blankRow };
+    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
+    return row;
+  }
+  return (parameters) => ({ rows: statement.all(parameters).map(toRow) });
+}
+
 function openConnection(file, { timeout, pragmas }) {
   const handle = reportingOutage(() => new Database(file, { fileMustExist: true, timeout }));
   try {
-    for (const pragma of pragmas) reportingOutage(() => handle.pragma(pragma));
+    for (const pragma of [`cache_size = -${CACHE_KIB}`, ...pragmas]) {
+      reportingOutage(() => handle.pragma(pragma));
+    }
   } catch (error) {
     handle.close();
     throw error;
@@ -53,11 +80,9 @@ function openConnection(file, { timeout, pragmas }) {
   const statements = new Map();
 
   function execute({ sql, parameters, statementName }) {
-    const statement = statements.get(statementName) ?? handle.prepare(sql);
+    const statement = statements.get(statementName) ?? prepareStatement(handle, sql);
     if (statementName) statements.set(statementName, statement);
-    return statement.reader
-      ? { rows: statement.all(parameters) }
-      : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    return statement(parameters);
   }
 
   return {
@@ -87,6 +112,10 @@ function createWriter(file) {
             "synchronous = FULL",
             "fullfsync = ON",
             "foreign_keys = ON",
+            // Savepoints keep their undo pages here rather than in a file.
+            "temp_store = MEMORY",
+            // Fewer checkpoints, each copying a busy page once however often it changed.
+            `wal_autocheckpoint = ${CHECKPOINT_PAGES}`,
             `journal_size_limit = ${WAL_KEPT_BYTES}`,
           ],
         });

@@ -10,12 +10,6 @@ export const PASSWORD = "correct horse 1";
 const passwordHash = await hashPassword(PASSWORD);
 let personCount = 0;
 
-/** For runs on the real clock, which must not meet a closing time. */
-export function zoneAtNoon() {
-  const hoursBehind = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursBehind < 0 ? "" : "+"}${hoursBehind}`;
-}
-
 /** Creates the site, or changes its hours. */
 export const setSite = (db, { name = "Plant", timeZone = "UTC", closingTime = "23:59" } = {}) =>
   db.write((tx) =>

@@ -32,7 +32,7 @@ export async function startServer(t, backend, { env: given, waitMs, extend, ...o
   const env = { ...(given?.DATA_DIR ? {} : await backend.newDatabase(t)), ...given };
   const settings = settingsFrom(env);
   const db = await openDatabase(settings, { create: true });
-  const serverDb = connect(settings, waitMs);
+  const serverDb = await connect(settings, waitMs);
   closers.push(db.close, serverDb.close);
 
   const logs = [];

@@ -6,7 +6,8 @@ import Database from "better-sqlite3";
 import { ERROR } from "#rules";
 import { accepted, refused, times } from "../../testing/client.js";
 import { sqliteBackend } from "../../testing/databases.js";
-import { setSite, zoneAtNoon } from "../../testing/people.js";
+import { NOON_ZONE } from "../../testing/noonZone.js";
+import { setSite } from "../../testing/people.js";
 import { makePhoto } from "../../testing/photo.js";
 import { rowsOf, startServer } from "../../testing/server.js";
 import { commandLine } from "../testing/oag.js";
@@ -24,7 +25,7 @@ async function startBackedUp(t) {
 test("a backup taken under load restores every record and photo saved before it", async (t) => {
   const api = await startServer(t, sqliteBackend);
   const oag = commandLine(t, api.env);
-  await setSite(api.db, { timeZone: zoneAtNoon() });
+  await setSite(api.db, { timeZone: NOON_ZONE });
   const { supervisor, operator } = await api.addTeam();
   // Large, so that the copy takes several steps with writes between them.
   const photo = (await makePhoto({ width: 1400, height: 1400 })).toString("base64");

@@ -7,7 +7,8 @@ import fc from "fast-check";
 import { saveChanges } from "../../people/changes.js";
 import { accepted, DRAFT, times } from "../../testing/client.js";
 import { describeOnEachDatabase, sqliteBackend } from "../../testing/databases.js";
-import { setSite, zoneAtNoon } from "../../testing/people.js";
+import { NOON_ZONE } from "../../testing/noonZone.js";
+import { setSite } from "../../testing/people.js";
 import { makePhoto } from "../../testing/photo.js";
 import { freezeClock, startServer } from "../../testing/server.js";
 import { localTime } from "../exports/localTime.js";
@@ -144,7 +145,7 @@ describeOnEachDatabase("oag export", (backend) => {
 test("an open day is not closed in the export, and bad input prints nothing", async (t) => {
   const api = await startServer(t, sqliteBackend);
   const oag = commandLine(t, api.env);
-  await setSite(api.db, { timeZone: zoneAtNoon() });
+  await setSite(api.db, { timeZone: NOON_ZONE });
   const { date } = await accepted(api.checkIn(await api.addPerson()));
   const today = `export attendance ${on(date)}`;
   assert.equal(readCsv((await oag.succeeds(today)).out)[0].state, "IN_PROGRESS");
