@@ -32,16 +32,18 @@ export async function openDatabase(settings, { create = false } = {}) {
     if (create) createSqliteFile(settings);
     else if (!existsSync(sqliteFile(settings))) throw new MissingDatabase(sqliteFile(settings));
   }
-  const db = await connect(settings);
+  let db;
   try {
+    db = await connect(settings);
     const version = await readSchemaVersion(db);
     if (version === 0 && !create) throw new MissingDatabase(db.location);
     const created = version < SCHEMA_VERSION && (await migrate(db)) === 0;
     return { ...db, created };
   } catch (error) {
-    await db.close();
+    await db?.close();
     if (error instanceof PlainError && !(error instanceof DatabaseUnavailable)) throw error;
     const { message, code } = error.cause ?? error;
-    throw new PlainError(`Cannot open ${db.location}: ${message || code}`, { cause: error });
+    const location = db?.location ?? sqliteFile(settings);
+    throw new PlainError(`Cannot open ${location}: ${message || code}`, { cause: error });
   }
 }
