@@ -74,6 +74,16 @@ describeOnEachDatabase("The sign-in throttle", (backend) => {
     );
   });
 
+  test("guesses that finish together share the one verdict that is left", async (t) => {
+    const server = await startServer(t, backend);
+    const person = await server.addPerson();
+    const nineWrong = (tx) => countFailures(tx, 9, () => ({ ...person, address: "192.0.2.1" }));
+    const answers = await raceAgainst(t, server, nineWrong, () => guess(server, person, 8), {
+      writes: 8,
+    });
+    assert.deepEqual(tally(answers), { 400: 1, 429: 7 });
+  });
+
   test("wrong current passwords count", async (t) => {
     const server = await startServer(t, backend);
     const person = await server.addPerson();

@@ -21,14 +21,15 @@ export async function holdWriteLock(db, change = () => {}) {
 
 /**
  * The worst timing for a request: it passes every check made outside a transaction, and only then
- * does an administrator's `change` commit. Gives the request's answer.
+ * does an administrator's `change` commit. Gives the request's answer. If `request` makes several
+ * `writes`, they all start at that moment.
  */
-export async function raceAgainst(t, server, change, request) {
+export async function raceAgainst(t, server, change, request, { writes = 1 } = {}) {
   const commit = await holdWriteLock(server.db, change);
   const waiting = signal();
   const { writeFor } = server.serverDb;
   const spy = t.mock.method(server.serverDb, "writeFor", (...args) => {
-    waiting.raise();
+    if (--writes === 0) waiting.raise();
     return writeFor(...args);
   });
   const answer = request();
