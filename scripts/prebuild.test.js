@@ -5,7 +5,7 @@ import path from "node:path";
 import { before, describe, test } from "node:test";
 import { listFiles } from "./lib/files.js";
 import { MOBILE } from "./lib/paths.js";
-import { execute, expo, scratchApp } from "./testing/scratch.js";
+import { execute, expo, scratchApp, scratchFolder } from "./testing/scratch.js";
 
 const requireFromApp = createRequire(path.join(MOBILE, "package.json"));
 const requireFromExpo = createRequire(requireFromApp.resolve("expo/package.json"));
@@ -14,7 +14,8 @@ const plist = requireFromExpo("@expo/plist").default;
 
 const PLATFORMS = ["android", "ios"];
 const APP_ID = "com.example.site7";
-const SETTINGS = { OAG_APP_ID: APP_ID, OAG_BUILD_NUMBER: "42" };
+// Prebuild leaves its unpacked template in the temporary folder.
+const SETTINGS = { OAG_APP_ID: APP_ID, OAG_BUILD_NUMBER: "42", TMPDIR: scratchFolder() };
 const DUMMY_FIREBASE = {
   android: { "google-services.json": JSON.stringify({ project_info: { project_id: "dummy" } }) },
   ios: { "GoogleService-Info.plist": plist.build({ PROJECT_ID: "dummy", BUNDLE_ID: APP_ID }) },
