@@ -4,6 +4,8 @@ import axe from "axe-core";
 import { describeInChromium } from "./support/suite.js";
 import { tour } from "./support/tour.js";
 
+const SMALLEST = { width: 320, height: 568 };
+
 // Runs in the page.
 async function findFaults() {
   const { violations } = await window.axe.run();
@@ -24,13 +26,20 @@ async function findFaults() {
 
 describeInChromium("Accessibility in Chromium", (app) => {
   test("every screen at 320 px passes axe-core, with whole 48 px controls", async (t) => {
-    const phone = await app.open(t, { viewport: { width: 320, height: 568 } });
+    const phone = await app.open(t, { viewport: SMALLEST });
     await phone.page.evaluate(axe.source);
     const faults = [];
     await tour(app, phone, async (state) => {
       faults.push(...(await phone.page.evaluate(findFaults)).map((fault) => `${state}: ${fault}`));
     });
     assert.deepEqual(faults, []);
+  });
+
+  test("the smallest phone shows Check in without scrolling", async (t) => {
+    const { operator } = await app.addTeam();
+    const phone = await app.signedIn(t, operator, { viewport: SMALLEST });
+    const { y, height } = await phone.button("Check in").boundingBox();
+    assert.ok(y + height <= (await phone.page.getByRole("tablist").boundingBox()).y);
   });
 
   test("a wide window keeps the app to a centred column", async (t) => {

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
   },
   tab: { alignItems: "center", flex: 1, gap: 3, paddingBottom: space.sm, paddingTop: space.md },
-  label: { fontSize: 12, fontWeight: "700", textAlign: "center" },
+  label: { fontSize: 12, fontWeight: "700", maxWidth: "100%", textAlign: "center" },
   dot: surfaces.disc(4, palette.clear),
   activeDot: { backgroundColor: palette.onNavy },
 });

@@ -7,10 +7,9 @@ import {
   PUNCH,
   punchRefusal,
 } from "@oag/rules";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
-import { corners, space } from "../../constants/metrics";
-import { palette } from "../../constants/palette";
+import { space } from "../../constants/metrics";
 import { DAY_STATE_LOOK, PUNCH_LOOK } from "../../constants/statusLooks";
 import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
@@ -19,9 +18,12 @@ import { formatDateTime, formatLongDay, formatMinutes, formatTime } from "../../
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
 import Pill from "../ui/Pill";
-import PunchColumn from "./PunchColumn";
+import PunchTimes from "./PunchTimes";
 
 const KINDS = Object.keys(PUNCH);
+
+// In a shorter window the times would push the button out of sight.
+const ROOMY_HEIGHT = 740;
 
 function closingText({ date, closesAt }) {
   const sameDate = dayOf(new Date(closesAt)) === date;
@@ -32,6 +34,7 @@ export default function TodayCard({ day, onPunch }) {
   const online = useOnline();
   const { state, checkIn, checkOut, missedCheckOut } = day;
   const nextKind = KINDS.find((kind) => !punchRefusal(kind, state));
+  const buttonFirst = useWindowDimensions().height < ROOMY_HEIGHT && Boolean(nextKind);
 
   return (
     <View style={surfaces.card}>
@@ -45,11 +48,7 @@ export default function TodayCard({ day, onPunch }) {
         <Pill label={DAY_STATE_LABEL[state]} {...DAY_STATE_LOOK[state]} />
       </View>
 
-      <View style={styles.well}>
-        <PunchColumn {...PUNCH_LOOK.checkIn} caption="Check-in" punch={checkIn} />
-        <View style={styles.rule} />
-        <PunchColumn {...PUNCH_LOOK.checkOut} caption="Check-out" punch={checkOut} />
-      </View>
+      {!buttonFirst && <PunchTimes day={day} />}
 
       {state === DAY_STATE.NOT_STARTED && missedCheckOut && (
         <Notice
@@ -83,19 +82,13 @@ export default function TodayCard({ day, onPunch }) {
           {`Connect to ${PUNCH[nextKind].label.toLowerCase()}. Nothing can be recorded offline.`}
         </Text>
       )}
+      {buttonFirst && <PunchTimes day={day} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   titles: { flexShrink: 1, gap: 2 },
-  well: {
-    backgroundColor: palette.well,
-    borderRadius: corners.listCard,
-    flexDirection: "row",
-    paddingVertical: space.gutter,
-  },
-  rule: { backgroundColor: palette.border, width: 1 },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   button: { flexGrow: 1 },
 });

@@ -16,7 +16,7 @@ export default function Page({ tag, title, onBack, onRefresh, menu, aboveTabs, c
         {onBack && <IconButton label="Back" icon="arrow-back" onPress={onBack} />}
         <View style={styles.titles}>
           <Text style={styles.tag}>{tag}</Text>
-          <Text role="heading" aria-level={1} style={textStyles.title}>
+          <Text role="heading" aria-level={1} style={[textStyles.title, styles.title]}>
             {title}
           </Text>
         </View>
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
   },
   titles: { alignItems: "flex-start", flex: 1, gap: 2 },
+  title: { maxWidth: "100%" },
   tag: {
     backgroundColor: palette.tint,
     borderRadius: 6,
