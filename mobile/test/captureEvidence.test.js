@@ -81,6 +81,12 @@ describe("Location", () => {
     expect(button("Confirm")).toBeDisabled();
   });
 
+  test("comes from GPS alone if network location is declined", async () => {
+    device.declinesNetworkLocation = true;
+    await tap("Check in");
+    expectStep("Location", "Done");
+  });
+
   test("exactly 100 m gets no warning", async () => {
     device.fixes = [{ accuracy: 100 }];
     await tap("Check in");

@@ -25,8 +25,17 @@ export async function askLocationAccess() {
 }
 
 // Android takes timeInterval as the oldest fix that it may reuse.
+const FRESH_AND_EXACT = { accuracy: Location.Accuracy.High, timeInterval: 0 };
+
+// Android offers to add network location, and rejects if that is declined. GPS alone still serves.
 const askForPosition = () =>
-  Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, timeInterval: 0 });
+  Location.getCurrentPositionAsync(FRESH_AND_EXACT).catch((error) => {
+    if (error.code !== "ERR_LOCATION_SETTINGS_UNSATISFIED") throw error;
+    return Location.getCurrentPositionAsync({
+      ...FRESH_AND_EXACT,
+      mayShowUserSettingsDialog: false,
+    });
+  });
 
 const ageOf = (position) => Date.now() - position.timestamp;
 

@@ -13,6 +13,7 @@ const newDevice = () => ({
   keyboardIsOpen: false,
 
   locationServices: true,
+  declinesNetworkLocation: false,
   /** Each is granted, denied, undetermined or, for location, approximate. */
   permissions: { location: "granted", camera: "granted" },
   /** What the person answers to a prompt, and how long they take. */

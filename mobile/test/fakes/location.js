@@ -23,7 +23,10 @@ export async function requestForegroundPermissionsAsync() {
   return getForegroundPermissionsAsync();
 }
 
-export const getCurrentPositionAsync = jest.fn(async () => {
+export const getCurrentPositionAsync = jest.fn(async ({ mayShowUserSettingsDialog = true }) => {
+  if (device.declinesNetworkLocation && mayShowUserSettingsDialog) {
+    throw Object.assign(new Error("Declined"), { code: "ERR_LOCATION_SETTINGS_UNSATISFIED" });
+  }
   const { outcome, afterMs, ageMs = 0, mocked, ...coords } = device.fixes.shift() ?? {};
   await (outcome === "hang" ? never() : after(afterMs));
   if (outcome === "fail") throw new Error("Current location is unavailable");

@@ -14,7 +14,11 @@ export default function TextField({ label, icon, error, hint, limit, trailing, l
   const counter = limit ? { count: countCharacters(input.value.trim()), max: limit } : null;
   return (
     <Field label={label} error={error} hint={hint} counter={counter}>
-      <View style={[surfaces.input, focused && styles.focused, error && surfaces.invalid]}>
+      {/* Never flattened, since a change of native parent would take the focus away. */}
+      <View
+        collapsable={false}
+        style={[surfaces.input, focused && styles.focused, error && surfaces.invalid]}
+      >
         <View style={[styles.icon, lines && styles.iconAtTop]}>
           <Icon name={icon} color={palette.muted} />
         </View>
