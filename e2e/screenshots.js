@@ -22,7 +22,7 @@ const pictures = {};
 const app = await startInstallation();
 const browser = await launchChromium();
 try {
-  const phone = await openPhone(browser, app.url, { viewport });
+  const phone = await openPhone(browser, app.url, { viewport, locale: "en-US" });
   await tour(app, phone, async (name) => {
     pictures[name] = await phone.page.screenshot();
   });

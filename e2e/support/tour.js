@@ -46,6 +46,7 @@ async function tourAttendance(phone, visit) {
 async function tourFiling(phone, visit) {
   await phone.openTab("My Complaints");
   await visit("complaints-empty", "No complaints in this period");
+  await phone.seeNo(/^Checked out at/);
   await phone.openTab("New Complaint");
   await phone.tap("Submit");
   await visit("new-complaint-errors", "Choose a type");
@@ -72,6 +73,7 @@ async function tourSupervising(phone, visit) {
   await visit("update", "Sent to payroll today.");
   await phone.tap("Save");
   await phone.see(/^Status changed/);
+  await phone.seeNo(/^Status changed/);
 
   await phone.tap("Menu");
   await visit("menu", "Sign out");
