@@ -1,4 +1,4 @@
-import { openDatabase } from "../db/open.js";
+import { MissingDatabase, openDatabase } from "../db/open.js";
 import { loadSettings } from "../settings.js";
 import { note } from "./output.js";
 
@@ -16,6 +16,6 @@ export async function withDatabase(work, { create = false, settings = loadSettin
 /** Runs `look(executor)`, with null where there is no database yet. Creates none. */
 export const beforeCreating = (look) =>
   withDatabase((db) => look(db.read)).catch((error) => {
-    if (error.message.startsWith("No database found")) return look(null);
+    if (error instanceof MissingDatabase) return look(null);
     throw error;
   });

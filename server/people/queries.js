@@ -52,8 +52,5 @@ export const savePeople = (tx, people) =>
 export const savePasswordHash = (tx, userId, passwordHash) =>
   tx.updateTable("users").set({ passwordHash }).where("id", "=", userId).execute();
 
-export const hasAccounts = async (executor) =>
-  Boolean(await executor.selectFrom("users").select("id").limit(1).executeTakeFirst());
-
 export const listUsers = async (executor) =>
   (await selectAccounts(executor).orderBy("codeKey").execute()).map(toUser);

@@ -1,9 +1,9 @@
 import { existsSync, renameSync, rmSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { hasAccounts } from "../../auth/accounts.js";
 import { readSchemaVersion } from "../../db/migrate.js";
 import { connectSqlite, createDataDir, sqliteFile } from "../../db/sqlite.js";
 import { DatabaseUnavailable, PlainError } from "../../errors.js";
-import { hasAccounts } from "../../people/queries.js";
 import { loadSettings } from "../../settings.js";
 import { beforeCreating, withDatabase } from "../database.js";
 import { confirm } from "../output.js";
