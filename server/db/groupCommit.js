@@ -3,15 +3,23 @@ import { DatabaseUnavailable } from "../errors.js";
 
 const GROUP_MAX = 64;
 const RETRY_MS = 2;
-const SLOW_COMMIT_MS = 3;
-const REST_MAX_MS = 15;
+const IDLE_TURN_MS = 0.03;
+const GIVE_WAY_FACTOR = 4;
+const GIVE_WAY_MAX_MS = 100;
 
 /**
- * A commit blocks the event loop, and Node accepts only one connection in each turn of it. On a slow
- * disk, commits without a pause would leave new connections unanswered and every group small.
+ * Lets the event loop run until it is idle, or has had several times as long as the last commit.
+ * A commit blocks the loop, and Node accepts only one connection a turn: with a commit in every
+ * turn, new connections would starve and each group would hold one write.
  */
-async function restAfter(commitMs) {
-  if (commitMs > SLOW_COMMIT_MS) await sleep(Math.min(commitMs, REST_MAX_MS));
+async function giveWay(lastCommitMs) {
+  const deadline = performance.now() + Math.min(lastCommitMs * GIVE_WAY_FACTOR, GIVE_WAY_MAX_MS);
+  for (;;) {
+    const turnStartedAt = performance.now();
+    await nextTurn();
+    const now = performance.now();
+    if (now - turnStartedAt < IDLE_TURN_MS || now >= deadline) return;
+  }
 }
 
 /**
@@ -22,6 +30,7 @@ async function restAfter(commitMs) {
 export function createWriteQueue(writer, waitMs) {
   let waiting = [];
   let draining = null;
+  let lastCommitMs = 0;
 
   function rejectWhere(isGivenUp, error) {
     for (const job of waiting.filter(isGivenUp)) job.reject(error);
@@ -49,8 +58,8 @@ export function createWriteQueue(writer, waitMs) {
       for (const job of jobs) settlers.push(await runAlone(job));
       const startedAt = performance.now();
       writer.run("COMMIT");
+      lastCommitMs = performance.now() - startedAt;
       for (const settle of settlers) settle();
-      await restAfter(performance.now() - startedAt);
     } catch (error) {
       for (const job of jobs) job.reject(error);
       if (writer.inTransaction()) writer.run("ROLLBACK");
@@ -67,7 +76,7 @@ export function createWriteQueue(writer, waitMs) {
 
   async function drain() {
     do {
-      await nextTurn();
+      await giveWay(lastCommitMs);
       try {
         if (writer.tryBegin()) await commitGroup(waiting.splice(0, GROUP_MAX));
         else await waitForLock();
