@@ -14,7 +14,7 @@ const DIALECT = {
 const OUTAGE_CODE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|CORRUPT|NOTADB|PROTOCOL)/;
 // Small, since photos would only wash through a larger one; the system caches the file as well.
 const CACHE_KIB = 4096;
-const CHECKPOINT_PAGES = 4000;
+const CHECKPOINT_PAGES = 2000;
 const WAL_KEPT_BYTES = 64 * 1024 * 1024;
 
 export const sqliteFile = (settings) => path.join(settings.dataDir, "oag.sqlite");
