@@ -19,17 +19,19 @@ async function withSqlite(file, work) {
 
 /** Replaces the content of `target` with `source` as it is now, under SQLite's own locks. */
 export const copyDatabase = (source, target, afterStep) =>
-  withSqlite(source, (handle) => {
+  withSqlite(source, async (handle) => {
     const onProgress = progress((share) => `Copying: ${Math.floor(share * 100)}%`);
     // Outside a read transaction the copy would start again whenever the server writes.
     handle.exec("BEGIN; SELECT 1 FROM sqlite_master LIMIT 1");
-    return handle.backup(target, {
+    await handle.backup(target, {
       progress({ totalPages, remainingPages }) {
         afterStep?.();
         onProgress(1 - remainingPages / totalPages);
         return PAGES_PER_STEP;
       },
     });
+    // The log could not be emptied meanwhile. Left to the server, that work would hold up punches.
+    handle.exec("COMMIT; PRAGMA wal_checkpoint(PASSIVE)");
   });
 
 /** Reads every page of `file`, and refuses it under the name `label` if one is damaged. */
