@@ -37,9 +37,7 @@ export default function ChangePasswordScreen({ navigation }) {
         <View style={surfaces.card}>
           <PasswordField
             label="Current password"
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => newPassword.current.focus()}
+            nextRef={newPassword}
             {...form.field("currentPassword")}
           />
           <PasswordField
@@ -47,9 +45,7 @@ export default function ChangePasswordScreen({ navigation }) {
             isNew
             label="New password"
             hint={PASSWORD_RULE}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => confirmation.current.focus()}
+            nextRef={confirmation}
             {...form.field("newPassword")}
           />
           <PasswordField

@@ -63,9 +63,7 @@ export default function SignInScreen() {
             autoCapitalize="none"
             autoCorrect={false}
             autoComplete="username"
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => password.current.focus()}
+            nextRef={password}
             {...form.field("employeeCode")}
           />
           <PasswordField

@@ -8,8 +8,21 @@ import { surfaces } from "../../constants/surfaces";
 import Field from "./Field";
 import Icon from "./Icon";
 
-/** `limit` adds a live counter. It cuts nothing off, so pasted text is never silently lost. */
-export default function TextField({ label, icon, error, hint, limit, trailing, lines, ...input }) {
+/**
+ * `limit` adds a live counter. It cuts nothing off, so pasted text is never silently lost.
+ * `nextRef` is the field that Enter moves on to.
+ */
+export default function TextField({
+  label,
+  icon,
+  error,
+  hint,
+  limit,
+  trailing,
+  lines,
+  nextRef,
+  ...input
+}) {
   const [focused, setFocused] = useState(false);
   const counter = limit ? { count: countCharacters(input.value.trim()), max: limit } : null;
   return (
@@ -30,6 +43,9 @@ export default function TextField({ label, icon, error, hint, limit, trailing, l
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={[styles.input, lines && [styles.area, { minHeight: 30 + lines * 21 }]]}
+          enterKeyHint={nextRef ? "next" : undefined}
+          submitBehavior={nextRef ? "submit" : undefined}
+          onSubmitEditing={() => nextRef?.current.focus()}
           {...input}
         />
         {trailing}
