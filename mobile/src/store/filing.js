@@ -1,7 +1,7 @@
 import { postComplaint } from "../api/calls";
 import { noteSaved } from "./complaintLists";
 
-// Unique among one operator's complaints is enough; it is no secret.
+// No secret, and unique for one operator is enough. Keys in time order are quicker to index.
 const newKey = () => `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
 
 /** Returns a function that files a draft. The same draft sent again is filed only once. */

@@ -96,7 +96,8 @@ const statements = (bytes) => [
     WHERE "resolvedAt" IS NULL`,
   `CREATE INDEX resolved_by_supervisor ON complaints ("supervisorId", "createdAt", id)
     WHERE "resolvedAt" IS NOT NULL`,
-  `CREATE UNIQUE INDEX complaints_by_key ON complaints ("operatorId", "idempotencyKey")
+  // The key leads, since the app's begin with the time: new entries then share the last page.
+  `CREATE UNIQUE INDEX complaints_by_key ON complaints ("idempotencyKey", "operatorId")
     WHERE "idempotencyKey" IS NOT NULL`,
 
   `CREATE TABLE "statusChanges" (
