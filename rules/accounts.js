@@ -3,8 +3,8 @@ import { fieldProblems, textProblem } from "./fields.js";
 export const ROLE = { OPERATOR: "operator", SUPERVISOR: "supervisor" };
 
 export const EMPLOYEE_CODE_MAX = 64;
-export const PASSWORD_MIN = 8;
-export const PASSWORD_MAX = 64;
+const PASSWORD_MIN = 8;
+const PASSWORD_MAX = 64;
 export const PASSWORD_RULE = `${PASSWORD_MIN} to ${PASSWORD_MAX} characters, with a letter and a digit`;
 
 // Far above any real password, however it is composed, yet cheap to hash.
@@ -17,11 +17,10 @@ export const employeeCodeProblem = (code) =>
   textProblem(code, { label: "Employee ID", max: EMPLOYEE_CODE_MAX });
 
 /** For a password that is being checked rather than chosen. */
-export const typedPasswordProblem = (password, label = "Password") =>
+const typedPasswordProblem = (password, label = "Password") =>
   textProblem(password, { label, max: TYPED_PASSWORD_MAX, trim: false });
 
-export const currentPasswordProblem = (password) =>
-  typedPasswordProblem(password, "Current password");
+const currentPasswordProblem = (password) => typedPasswordProblem(password, "Current password");
 
 export function newPasswordProblem(password) {
   const label = "New password";

@@ -2,7 +2,7 @@
 import { employeeCodeProblem, ROLE, textProblem } from "#rules";
 
 export const NO_ROLE = "none";
-export const ROLE_NAMES = [...Object.values(ROLE), NO_ROLE];
+const ROLE_NAMES = [...Object.values(ROLE), NO_ROLE];
 
 const TEXT_MAX = 200;
 

@@ -2,7 +2,7 @@ import { create } from "zustand";
 
 import { watchNetwork } from "../device/network";
 
-export const useConnection = create(() => ({ online: true }));
+const useConnection = create(() => ({ online: true }));
 
 export const useOnline = () => useConnection((state) => state.online);
 

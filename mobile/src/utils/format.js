@@ -6,7 +6,7 @@ const SHORT_DATE = { day: "numeric", month: "short", year: "numeric" };
 export const formatTime = (instant) =>
   new Date(instant).toLocaleTimeString(undefined, { hour: "2-digit", minute: "2-digit" });
 
-export const formatDate = (instant) => new Date(instant).toLocaleDateString(undefined, SHORT_DATE);
+const formatDate = (instant) => new Date(instant).toLocaleDateString(undefined, SHORT_DATE);
 
 export const formatDateTime = (instant) => `${formatDate(instant)}, ${formatTime(instant)}`;
 
