@@ -102,6 +102,15 @@ describe("The list", () => {
     expect(loaded()).not.toContain("Complaint 280");
   });
 
+  test("opening a complaint that has not changed rewrites no cache", async () => {
+    addComplaint(operator);
+    await launchAs(supervisor);
+    device.storage.delete(CACHE.LISTS);
+    await press(cards()[0]);
+    see("Filed");
+    expect(device.storage.has(CACHE.LISTS)).toBe(false);
+  });
+
   test("a failed page keeps the rows and can be tried again", async () => {
     addMany(60);
     await launchAs(supervisor);

@@ -39,7 +39,9 @@ function keep(lists) {
 
 function editAll(edit) {
   editsSinceRequest.push(edit);
-  keep(mapLists(getState().lists, edit));
+  const { lists } = getState();
+  const edited = mapLists(lists, edit);
+  if (Object.keys(lists).some((key) => edited[key] !== lists[key])) keep(edited);
 }
 
 export const noteSeen = (complaint) => editAll((list) => withNewerCopies(list, [complaint]));

@@ -9,7 +9,8 @@ export function withNewerCopies(list, complaints) {
   const items = list.items
     .map((item) => (copies.get(item.id)?.updatedAt > item.updatedAt ? copies.get(item.id) : item))
     .filter((item) => matchesFilter(item.status, list.query.status));
-  return { ...list, items };
+  const unchanged = list.items.every((item, index) => item === items[index]);
+  return unchanged ? list : { ...list, items };
 }
 
 function belongsIn({ query, items, complete }, complaint) {
