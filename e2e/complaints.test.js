@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { shiftDay } from "#rules";
 import { accepted, DRAFT } from "../server/testing/client.js";
-import { DAY_MS } from "../server/time.js";
+import { DAY_MS } from "#rules";
 import { backdateComplaints } from "./support/complaints.js";
 import { describeInChromium } from "./support/suite.js";
 

@@ -1,25 +1,29 @@
-/** Each error code of the API, with its HTTP status and its default message. */
-export const API_ERRORS = {
-  INVALID_INPUT: { status: 400, message: "Check what you entered" },
-  INVALID_CREDENTIALS: { status: 400, message: "Invalid credentials" },
-  NO_SUPERVISOR: {
-    status: 400,
-    message: "You have no supervisor yet. Ask your administrator to assign one.",
-  },
-  SESSION_EXPIRED: { status: 401, message: "Session expired" },
-  ACCOUNT_DISABLED: { status: 403, message: "Account disabled" },
-  NO_ROLE: { status: 403, message: "Account has no role" },
-  WRONG_ROLE: { status: 403, message: "Your role cannot do this" },
-  NOT_FOUND: { status: 404, message: "Not found" },
-  WRONG_STATE: { status: 409, message: "Your attendance has changed" },
-  STATUS_CONFLICT: { status: 409, message: "This complaint has changed since you opened it" },
-  KEY_REUSED: { status: 409, message: "This key was already used for a different complaint" },
-  TOO_LARGE: { status: 413, message: "The request is too large" },
-  TOO_MANY_ATTEMPTS: { status: 429, message: "Too many attempts" },
-  INTERNAL: { status: 500, message: "Something went wrong on the server. Try again." },
-  UNAVAILABLE: { status: 503, message: "The server is unavailable. Try again shortly." },
+import { message } from "./text/say.js";
+
+export const ERROR_STATUS = {
+  INVALID_INPUT: 400,
+  INVALID_CREDENTIALS: 400,
+  NO_SUPERVISOR: 400,
+  NO_OFFICER: 400,
+  SESSION_EXPIRED: 401,
+  ACCOUNT_DISABLED: 403,
+  NO_ROLE: 403,
+  WRONG_ROLE: 403,
+  NOT_FOUND: 404,
+  WRONG_STATE: 409,
+  STATUS_CONFLICT: 409,
+  NOT_OVERDUE: 409,
+  CORRECTION_CONFLICT: 409,
+  MONTH_LOCKED: 409,
+  KEY_REUSED: 409,
+  PHOTO_REMOVED: 410,
+  TOO_LARGE: 413,
+  TOO_MANY_ATTEMPTS: 429,
+  INTERNAL: 500,
+  UNAVAILABLE: 503,
 };
 
-export const ERROR = Object.fromEntries(Object.keys(API_ERRORS).map((code) => [code, code]));
+export const ERROR = Object.fromEntries(Object.keys(ERROR_STATUS).map((code) => [code, code]));
 
-export const WRONG_CURRENT_PASSWORD = "Current password is wrong";
+/** What an error says where there is nothing more exact to say. */
+export const errorText = (code) => message(`error.${code}`);

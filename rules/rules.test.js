@@ -14,21 +14,44 @@ import {
   punchRefusal,
   rangeEndingOn,
   rangeProblem,
+  rangeOfMonth,
+  say,
   shiftDay,
+  shiftMonth,
   STATUSES,
-  textProblem,
+  textFault,
+  weekdayOf,
+  passwordChangeProblems,
 } from "./index.js";
 
 test("text is counted in code points, trimmed, and must be storable", () => {
-  const problemOf = (text) => textProblem(text, { label: "Name", min: 2, max: 3 });
+  const faultOf = (text) => textFault(text, { min: 2, max: 3 });
   assert.equal(countCharacters("a😀é"), 3);
-  assert.equal(problemOf(" 😀😀😀 "), null);
-  assert.equal(problemOf(" \n"), "Name is required");
-  assert.equal(problemOf("😀"), "Name must be at least 2 characters");
-  assert.equal(problemOf("abcd"), "Name must be at most 3 characters");
-  assert.equal(problemOf(12), "Name must be text");
-  for (const text of ["a\0b", "a\ud83d", "\ude00a"])
-    assert.match(problemOf(text), /cannot be saved/);
+  assert.equal(faultOf(" 😀😀😀 "), null);
+  assert.equal(faultOf(" \n"), "required");
+  assert.equal(faultOf("😀"), "tooShort");
+  assert.equal(faultOf("abcd"), "tooLong");
+  assert.equal(faultOf(12), "notText");
+  for (const text of ["a\0b", "a\ud83d", "\ude00a"]) assert.equal(faultOf(text), "unstorable");
+});
+
+test("invisible characters do not make up a description", () => {
+  const problemOf = (description) => complaintProblems({ type: "OTHER", description })?.description;
+  for (const blank of ["\u200b", "\u2060 ", "\u3164", "\u2800", "\u00ad"]) {
+    assert.equal(say(problemOf(blank.repeat(10))), "Description is required");
+    assert.equal(
+      say(problemOf(`a${blank.repeat(10)}`)),
+      "Description must be at least 10 characters",
+    );
+  }
+  assert.equal(problemOf("वेतन नहीं मिला क्\u200dया"), undefined);
+});
+
+test("a new password differs from the current one, however it is typed", () => {
+  const change = (newPassword) =>
+    passwordChangeProblems({ currentPassword: "password1", newPassword });
+  assert.equal(change("password１").newPassword.key, "newPassword.unchanged");
+  assert.equal(change("Password1"), null);
 });
 
 test("a password takes any script's letters and digits, and keeps its spaces", () => {
@@ -67,7 +90,7 @@ test("a complaint moves to any other status until it is resolved", () => {
   for (const from of STATUSES) {
     const others = STATUSES.filter((status) => status !== from);
     assert.deepEqual(nextStatuses(from), from === "RESOLVED" ? [] : others);
-    assert.equal(matchesFilter(from, "pending"), from !== "RESOLVED");
+    assert.equal(matchesFilter({ status: from }, "pending"), from !== "RESOLVED");
   }
   assert.deepEqual(Object.keys(complaintProblems({ type: "toString" })), ["type", "description"]);
 });
@@ -80,8 +103,11 @@ for (const zone of ["America/New_York", "Asia/Kolkata"]) {
       assert.equal(shiftDay("2026-03-08", 1), "2026-03-09");
       assert.deepEqual(rangeEndingOn("2026-11-15"), { from: "2026-10-17", to: "2026-11-15" });
       assert.equal(rangeProblem({ from: "2026-03-08", to: "2027-03-08" }), null);
-      assert.match(rangeProblem({ from: "2026-03-08", to: "2027-03-09" }), /366/);
-      assert.match(rangeProblem({ from: "2026-03-09", to: "2026-03-08" }), /later/);
+      assert.match(say(rangeProblem({ from: "2026-03-08", to: "2027-03-09" })), /366/);
+      assert.match(say(rangeProblem({ from: "2026-03-09", to: "2026-03-08" })), /later/);
+      assert.deepEqual(["2027-01-04", "2027-01-10"].map(weekdayOf), ["Mon", "Sun"]);
+      assert.equal(shiftMonth("2027-01", -1), "2026-12");
+      assert.deepEqual(rangeOfMonth("2028-02"), { from: "2028-02-01", to: "2028-02-29" });
       assert.deepEqual(["2028-02-29", "2027-02-29", "2027-1-6"].map(isDay), [true, false, false]);
     });
   });

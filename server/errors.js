@@ -1,12 +1,13 @@
-import { API_ERRORS, ERROR } from "#rules";
+import { ERROR, errorText, say } from "#rules";
 
 /** A failure that was foreseen: its message tells a person all they need, without a stack. */
 export class PlainError extends Error {}
 
-/** A refusal that the API answers as `{code, message, ...details}`. */
+/** A refusal that the API answers as `{code, message, text, ...details}`; `message` is `text` in English. */
 export class ApiError extends PlainError {
-  constructor(code, { message = API_ERRORS[code].message, retryAfterSeconds, ...details } = {}) {
-    super(message);
+  constructor(code, { text = errorText(code), retryAfterSeconds, ...details } = {}) {
+    super(say(text));
+    this.text = text;
     this.code = code;
     this.retryAfterSeconds = retryAfterSeconds;
     this.details = details;
@@ -20,6 +21,10 @@ export class DatabaseUnavailable extends PlainError {
   }
 }
 
-/** `fields` maps each bad field to its message. */
-export const invalidInput = (fields) =>
-  new ApiError(ERROR.INVALID_INPUT, { message: Object.values(fields)[0], fields });
+/** `fieldTexts` maps each bad field to its message. */
+export const invalidInput = (fieldTexts) =>
+  new ApiError(ERROR.INVALID_INPUT, {
+    text: Object.values(fieldTexts)[0],
+    fields: Object.fromEntries(Object.entries(fieldTexts).map(([name, text]) => [name, say(text)])),
+    fieldTexts,
+  });

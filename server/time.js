@@ -1,8 +1,6 @@
 // An "instant" is milliseconds since 1970, always taken from this process's clock.
 import { tzOffset } from "@date-fns/tz";
-
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS } from "#rules";
 
 export const isoOrNull = (instant) => (instant === null ? null : new Date(instant).toISOString());
 

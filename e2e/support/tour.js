@@ -1,5 +1,5 @@
 // Walks through every screen and dialog state, for the accessibility check and the screenshots.
-import { DAY_MS } from "../../server/time.js";
+import { DAY_MS } from "#rules";
 import { backdateComplaints } from "./complaints.js";
 import { POSITION } from "./phone.js";
 

@@ -1,8 +1,8 @@
 // Which day is a person's current one, and how it reads. A "record" is a row of attendanceDays.
 import { sql } from "kysely";
-import { DAY_STATE, shiftDay } from "#rules";
+import { DAY_MS, DAY_STATE, shiftDay } from "#rules";
 import { prepare, prepareOne } from "../db/executor.js";
-import { DAY_MS, isoOrNull } from "../time.js";
+import { isoOrNull } from "../time.js";
 import { startOfWorkday, workdayAt } from "./workday.js";
 
 // No site's workday is further ahead than this. A record beyond it comes from a wrong clock.

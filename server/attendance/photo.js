@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { PHOTO_SIDE_MAX } from "#rules";
+import { message, PHOTO_SIDE_MAX } from "#rules";
 
 // Each photo is seen once, by one thread.
 sharp.cache(false);
@@ -7,8 +7,8 @@ sharp.concurrency(1);
 
 // Checked first, so that no decoder but the JPEG one ever meets an upload.
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
-const NOT_A_JPEG = "Photo must be a complete JPEG image in base64";
-const TOO_MANY_PIXELS = `Photo must be at most ${PHOTO_SIDE_MAX} pixels a side`;
+const NOT_A_JPEG = message("photo.notJpeg");
+const TOO_MANY_PIXELS = message("photo.tooManyPixels", { max: PHOTO_SIDE_MAX });
 
 /** Gives `{jpeg}`, the bytes as sent, or `{problem}`. */
 export async function readPhoto(base64) {

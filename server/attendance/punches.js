@@ -1,5 +1,5 @@
 import { ERROR, punchRefusal } from "#rules";
-import { requireCaller } from "../auth/sessions.js";
+import { writeAs } from "../auth/writeAs.js";
 import { columns, prepare } from "../db/executor.js";
 import { newId } from "../db/ids.js";
 import { ApiError } from "../errors.js";
@@ -36,12 +36,11 @@ export async function readToday(db, caller) {
 
 /** Records a check-in or check-out with its photo. One person's punches run one at a time. */
 export const recordPunch = (db, caller, kind, evidence) =>
-  db.writeFor(caller.id, async (tx) => {
-    const operator = await requireCaller(tx, caller);
+  writeAs(db, caller, caller.id, async (tx, operator) => {
     const now = Date.now();
     const day = await findCurrentDay(tx, operator, now);
-    const message = punchRefusal(kind, stateOf(day, now));
-    if (message) throw new ApiError(ERROR.WRONG_STATE, { message, day: toAttendanceDay(day, now) });
+    const text = punchRefusal(kind, stateOf(day, now));
+    if (text) throw new ApiError(ERROR.WRONG_STATE, { text, day: toAttendanceDay(day, now) });
 
     const photoId = newId();
     await insertPhoto(tx, {

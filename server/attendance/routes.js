@@ -4,11 +4,13 @@ import {
   DAY_STATE,
   ERROR,
   fieldProblems,
+  message,
   PHOTO_BASE64_MAX,
   PHOTO_SIDE_MAX,
   PUNCH,
   punchProblems,
   ROLE,
+  say,
 } from "#rules";
 import { invalidInput } from "../errors.js";
 import { blankAsNull, checkedBy, day, refusals, timestamp } from "../schemas.js";
@@ -58,7 +60,7 @@ const evidence = checkedBy(punchProblems, {
 
 /** Decodes the photo even if other fields are bad, so that one answer names them all. */
 async function readEvidence({ body, validationError }) {
-  const problems = validationError?.details.fields ?? {};
+  const problems = validationError?.details.fieldTexts ?? {};
   const { jpeg, problem } = problems.photo
     ? { problem: problems.photo }
     : await readPhoto(body.photo);
@@ -76,12 +78,12 @@ export async function attendanceRoutes(app, { db }) {
     handler: (request) => readToday(db, request.caller),
   });
 
-  for (const [kind, { path, label }] of Object.entries(PUNCH)) {
+  for (const [kind, { path }] of Object.entries(PUNCH)) {
     app.post(path, {
       config,
       attachValidation: true,
       schema: {
-        summary: `${label}, with a location and a photo`,
+        summary: `${say(message(`punch.${kind}`))}, with a location and a photo`,
         body: evidence,
         response: {
           200: attendanceDay,

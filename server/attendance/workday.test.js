@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { shiftDay } from "#rules";
-import { MINUTE_MS } from "../time.js";
+import { MINUTE_MS } from "#rules";
 import { startOfWorkday, workdayAt } from "./workday.js";
 
 // prettier-ignore

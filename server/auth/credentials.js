@@ -1,4 +1,4 @@
-import { ERROR, WRONG_CURRENT_PASSWORD } from "#rules";
+import { ERROR, message } from "#rules";
 import { prepare } from "../db/executor.js";
 import { ApiError, invalidInput } from "../errors.js";
 import { findAccount, toUser } from "./accounts.js";
@@ -61,5 +61,5 @@ export async function changePassword(db, caller, { currentPassword, newPassword 
     await endSessions(tx, caller.id, caller.tokenHash);
     return true;
   });
-  if (!changed) throw invalidInput({ currentPassword: WRONG_CURRENT_PASSWORD });
+  if (!changed) throw invalidInput({ currentPassword: message("currentPassword.wrong") });
 }

@@ -12,6 +12,7 @@ const ALLOWED = {
   "POST /auth/logout": ROLES,
   "POST /auth/password": ROLES,
   "GET /me": ROLES,
+  "GET /submissions/:key": ROLES,
   "GET /attendance/today": ["operator"],
   "POST /attendance/check-in": ["operator"],
   "POST /attendance/check-out": ["operator"],

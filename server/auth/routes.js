@@ -5,6 +5,7 @@ import {
   PASSWORD_RULE,
   passwordChangeProblems,
   ROLE,
+  say,
   signInProblems,
 } from "#rules";
 import { checkedBy, noContent, refusals, trimmedText } from "../schemas.js";
@@ -63,7 +64,7 @@ export async function authRoutes(app, { db }) {
       summary: "Change the password and end the person's other sessions",
       body: checkedBy(passwordChangeProblems, {
         currentPassword: z.string(),
-        newPassword: z.string().describe(PASSWORD_RULE),
+        newPassword: z.string().describe(say(PASSWORD_RULE)),
       }),
       response: { 204: noContent, ...refusals([ERROR.INVALID_INPUT, ERROR.TOO_MANY_ATTEMPTS]) },
     },

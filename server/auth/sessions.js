@@ -1,8 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
-import { ERROR } from "#rules";
+import { DAY_MS, ERROR } from "#rules";
 import { columns, prepare, prepareOne } from "../db/executor.js";
 import { ApiError } from "../errors.js";
-import { DAY_MS } from "../time.js";
 import { selectAccounts } from "./accounts.js";
 
 const SESSION_MS = 30 * DAY_MS;

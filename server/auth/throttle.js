@@ -1,7 +1,6 @@
-import { ERROR } from "#rules";
+import { ERROR, message, MINUTE_MS } from "#rules";
 import { prepare } from "../db/executor.js";
 import { ApiError } from "../errors.js";
-import { MINUTE_MS } from "../time.js";
 import { matchKey } from "./accounts.js";
 import { sha256 } from "./sessions.js";
 
@@ -48,7 +47,7 @@ const addAddressFailure = addFailure("failureCounts.expiresAt");
 function tooManyAttempts(waitMs) {
   const minutes = Math.ceil(waitMs / MINUTE_MS);
   return new ApiError(ERROR.TOO_MANY_ATTEMPTS, {
-    message: `Too many attempts. Try again in ${minutes} ${minutes === 1 ? "minute" : "minutes"}.`,
+    text: message("error.retryInMinutes", { count: minutes }),
     retryAfterSeconds: Math.ceil(waitMs / 1000),
   });
 }

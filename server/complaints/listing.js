@@ -1,10 +1,12 @@
 import { sql } from "kysely";
-import { FILTER_WANTS_RESOLVED, rangeEndingOn, rangeProblem, shiftDay } from "#rules";
+import { rangeEndingOn, rangeProblem, shiftDay } from "#rules";
 import { prepare, prepareOne } from "../db/executor.js";
 import { invalidInput } from "../errors.js";
 import { dayAt, isoOrNull, startOfDay } from "../time.js";
 import { readCursor, writeCursor } from "./cursor.js";
 import { OWNER_COLUMN, selectComplaints, toComplaint } from "./records.js";
+
+const FILTER_WANTS_RESOLVED = { all: null, pending: false, unresolved: false, resolved: true };
 
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));

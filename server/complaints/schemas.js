@@ -2,10 +2,8 @@ import { z } from "zod";
 import {
   COMPLAINT_TYPES,
   complaintProblems,
-  dayProblem,
   DESCRIPTION_MAX,
   DESCRIPTION_MIN,
-  FILTER_WANTS_RESOLVED,
   isDay,
   PAGE_SIZE_DEFAULT,
   PAGE_SIZE_MAX,
@@ -19,7 +17,7 @@ import { isTimeZone } from "../time.js";
 import { readCursor } from "./cursor.js";
 
 const IDEMPOTENCY_KEY_MAX = 255;
-const FILTERS = Object.keys(FILTER_WANTS_RESOLVED);
+const FILTERS = ["all", "pending", "unresolved", "resolved"];
 
 const type = z.enum(COMPLAINT_TYPES);
 const status = z.enum(STATUSES);
@@ -91,7 +89,7 @@ export const statusUpdate = checkedBy(statusChangeProblems, {
 });
 
 const textThat = (isValid, message) => z.string(message).refine(isValid, message).optional();
-const rangeDay = (label) => textThat(isDay, dayProblem(null, label)).meta({ format: "date" });
+const rangeDay = (label) => textThat(isDay, label).meta({ format: "date" });
 
 const FILTER_PROBLEM = `Status must be one of ${FILTERS.join(", ")}`;
 const LIMIT_PROBLEM = `Limit must be a whole number from 1 to ${PAGE_SIZE_MAX}`;

@@ -26,7 +26,7 @@ export const changeStatus = (db, caller, id, { status, remark, expectedStatus })
     const refusal = statusChangeRefusal(row.status, status);
     if (refusal || (expectedStatus && expectedStatus !== row.status)) {
       const complaint = await withHistory(tx, row);
-      throw new ApiError(ERROR.STATUS_CONFLICT, { message: refusal ?? undefined, complaint });
+      throw new ApiError(ERROR.STATUS_CONFLICT, { text: refusal ?? undefined, complaint });
     }
 
     // Always later than the last change, so that the app can tell which of two copies is newer.

@@ -30,6 +30,14 @@ class Placeholder {
 const placeholders = new Proxy({}, { get: (_, name) => new Placeholder(name) });
 let statementCount = 0;
 
+function fill(parameter, values) {
+  if (!(parameter instanceof Placeholder)) return parameter;
+  const value = values?.[parameter.name];
+  // Both drivers would bind it as NULL, and so erase whatever the column held.
+  if (value === undefined) throw new Error(`The query's parameter "${parameter.name}" is missing`);
+  return value;
+}
+
 /**
  * Declares a query that is compiled and prepared once for each connection.
  *
@@ -44,9 +52,7 @@ export function prepare(build) {
       compiledFor.set(executor, build(executor, placeholders).compile());
     }
     const compiled = compiledFor.get(executor);
-    const parameters = compiled.parameters.map((parameter) =>
-      parameter instanceof Placeholder ? values[parameter.name] : parameter,
-    );
+    const parameters = compiled.parameters.map((parameter) => fill(parameter, values));
     const { rows } = await executor.executeQuery({ ...compiled, parameters, statementName });
     return rows;
   };

@@ -1,9 +1,10 @@
 import { sql } from "kysely";
 import { PlainError } from "../errors.js";
 import { createInitialSchema } from "./migrations/001-initial.js";
+import { upgradeToFormat2 } from "./migrations/002/index.js";
 
 // Append only: a released migration never changes.
-const MIGRATIONS = [createInitialSchema];
+const MIGRATIONS = [createInitialSchema, upgradeToFormat2];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

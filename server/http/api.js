@@ -1,10 +1,12 @@
 import { validatorCompiler } from "fastify-type-provider-zod";
 import { z } from "zod";
+import { approvalRoutes } from "../approvals/routes.js";
 import { attendanceRoutes } from "../attendance/routes.js";
 import { ANYONE } from "../auth/guard.js";
 import { authRoutes } from "../auth/routes.js";
 import { complaintRoutes } from "../complaints/routes.js";
 import { prepare } from "../db/executor.js";
+import { submissionRoutes } from "../submissions/routes.js";
 
 const probeDatabase = prepare((db) => db.selectFrom("schemaVersions").selectAll());
 
@@ -24,7 +26,13 @@ export async function api(app, { db }) {
       return { status: "ok" };
     },
   });
-  for (const routes of [authRoutes, attendanceRoutes, complaintRoutes]) {
+  for (const routes of [
+    authRoutes,
+    submissionRoutes,
+    attendanceRoutes,
+    approvalRoutes,
+    complaintRoutes,
+  ]) {
     await app.register(routes, { db });
   }
 }

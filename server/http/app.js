@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import Fastify from "fastify";
 import { guardRoutes } from "../auth/guard.js";
+import { KEY_MAX } from "../submissions/routes.js";
 import { api } from "./api.js";
 import {
   answerBrokenRequest,
@@ -38,6 +39,7 @@ export function buildApp({
     ...loggingOptions(settings.logLevel, logStream),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: BODY_MAX_BYTES,
+    routerOptions: { maxParamLength: KEY_MAX },
     connectionTimeout: timeouts.silenceMs,
     requestTimeout: timeouts.requestMs,
     http: { headersTimeout: timeouts.silenceMs, connectionsCheckingInterval: 1000 },

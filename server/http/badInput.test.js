@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { API_ERRORS } from "#rules";
+import { ERROR_STATUS } from "#rules";
 import { writeCursor } from "../complaints/cursor.js";
 import { accepted, DRAFT, refused } from "../testing/client.js";
 import { describeOnEachDatabase } from "../testing/databases.js";
@@ -143,7 +143,7 @@ describeOnEachDatabase("Bad input", (backend) => {
           ["NOT_FOUND", "INVALID_INPUT"].includes(answer.body.code),
           JSON.stringify(answer.body),
         );
-        assert.equal(answer.status, API_ERRORS[answer.body.code].status);
+        assert.equal(answer.status, ERROR_STATUS[answer.body.code]);
       });
     }));
 });

@@ -1,9 +1,8 @@
 import { STATUS_CODES } from "node:http";
-import { API_ERRORS, ERROR } from "#rules";
+import { ERROR, ERROR_STATUS, errorText, message } from "#rules";
 import { ApiError, DatabaseUnavailable, invalidInput } from "../errors.js";
 
-const unreadable = () =>
-  new ApiError(ERROR.INVALID_INPUT, { message: "The request could not be read" });
+const unreadable = () => new ApiError(ERROR.INVALID_INPUT, { text: message("error.unreadable") });
 
 function toApiError(error) {
   if (error instanceof ApiError) return error;
@@ -14,13 +13,15 @@ function toApiError(error) {
   return error.statusCode < 500 ? unreadable() : new ApiError(ERROR.INTERNAL);
 }
 
+const bodyOf = ({ code, message, text, details }) => ({ code, message, text, ...details });
+
 export function answerError(error, request, reply) {
-  const { code, message, details, retryAfterSeconds } = toApiError(error);
-  const { status } = API_ERRORS[code];
+  const refusal = toApiError(error);
+  const status = ERROR_STATUS[refusal.code];
   if (status >= 500) request.log.error({ err: error }, "Request failed");
-  if (retryAfterSeconds) reply.header("retry-after", retryAfterSeconds);
+  if (refusal.retryAfterSeconds) reply.header("retry-after", refusal.retryAfterSeconds);
   reply.header("cache-control", "no-store");
-  reply.code(status).send({ code, message, ...details });
+  reply.code(status).send(bodyOf(refusal));
 }
 
 export const answerNotFound = (request, reply) =>
@@ -30,10 +31,10 @@ export const answerNotFound = (request, reply) =>
 export function answerBrokenRequest(error, socket) {
   // A stalled upload gets no answer, so that the app treats it as the lost connection that it is.
   if (socket.writable && error.code?.startsWith("HPE_")) {
-    const { code, message } =
+    const refusal =
       error.code === "HPE_HEADER_OVERFLOW" ? new ApiError(ERROR.TOO_LARGE) : unreadable();
-    const { status } = API_ERRORS[code];
-    const body = JSON.stringify({ code, message });
+    const status = ERROR_STATUS[refusal.code];
+    const body = JSON.stringify(bodyOf(refusal));
     socket.write(
       `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n` +
         `Content-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`,
@@ -44,5 +45,10 @@ export function answerBrokenRequest(error, socket) {
 
 export const formatSchemaErrors = (issues) =>
   invalidInput(
-    Object.fromEntries(issues.map(({ instancePath, message }) => [instancePath.slice(1), message])),
+    Object.fromEntries(
+      issues.map(({ instancePath, params }) => [
+        instancePath.slice(1),
+        params.text ?? errorText(ERROR.INVALID_INPUT),
+      ]),
+    ),
   );

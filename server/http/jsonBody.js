@@ -1,10 +1,9 @@
-import { ERROR } from "#rules";
+import { ERROR, message } from "#rules";
 import { ApiError } from "../errors.js";
 
 const utf8 = new TextDecoder("utf-8", { fatal: true });
 
-const malformed = () =>
-  new ApiError(ERROR.INVALID_INPUT, { message: "The request must be sent as valid JSON" });
+const malformed = () => new ApiError(ERROR.INVALID_INPUT, { text: message("error.notJson") });
 
 /** No body is no body, whatever its type: HTTP clients label an empty POST in many ways. */
 export async function parseJsonBody(request, bytes) {

@@ -1,4 +1,4 @@
-import { newPasswordProblem } from "#rules";
+import { newPasswordProblem, say } from "#rules";
 import { findAccount } from "../auth/accounts.js";
 import { hashPassword } from "../auth/passwords.js";
 import { endSessions } from "../auth/sessions.js";
@@ -19,7 +19,7 @@ const HASH_BATCH_SIZE = 100;
 
 export function checkNewPassword(password) {
   const problem = newPasswordProblem(password);
-  if (problem) throw new PlainError(problem);
+  if (problem) throw new PlainError(say(problem));
 }
 
 /** A password, random unless one is `chosen`, and its hash. Slow: never call it under the lock. */

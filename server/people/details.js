@@ -1,5 +1,5 @@
 // What each of a person's details may hold, whether it comes from an option or from a staff list.
-import { employeeCodeProblem, ROLE, textProblem } from "#rules";
+import { EMPLOYEE_CODE_MAX, ROLE, textFault } from "#rules";
 
 export const NO_ROLE = "none";
 const ROLE_NAMES = [...Object.values(ROLE), NO_ROLE];
@@ -14,12 +14,17 @@ function legibilityProblem(text, label) {
   return text.includes("\uFFFD") ? `${label} has a garbled character (\uFFFD)` : null;
 }
 
-const lineProblem = (label) => (text) =>
-  textProblem(text, { label, max: TEXT_MAX }) ?? legibilityProblem(text, label);
+const lineProblem =
+  (label, max = TEXT_MAX) =>
+  (text) => {
+    const fault = textFault(text, { max });
+    if (fault === "tooLong") return `${label} must be at most ${max} characters`;
+    if (fault === "unstorable") return `${label} has a character that cannot be saved`;
+    return fault ? `${label} is required` : legibilityProblem(text, label);
+  };
 
 const codeProblem = (code) =>
-  employeeCodeProblem(code) ??
-  legibilityProblem(code, "Employee ID") ??
+  lineProblem("Employee ID", EMPLOYEE_CODE_MAX)(code) ??
   // Nobody could type it to sign in.
   (/\p{Cf}|[^\S ]/u.test(code.trim()) ? "Employee ID has an invisible character" : null);
 

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { API_ERRORS } from "#rules";
+import { ERROR_STATUS } from "#rules";
 import { PASSWORD } from "./people.js";
 import { punchBody } from "./photo.js";
 
@@ -17,16 +17,21 @@ export function createClient(url) {
         ...headers,
       },
     });
-    const text = await response.text();
-    const isJson = text && response.headers.get("content-type").startsWith("application/json");
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const type = response.headers.get("content-type") ?? "";
+    const isJson = bytes.length > 0 && type.startsWith("application/json");
+    const content = type.startsWith("image/") ? bytes : String(bytes);
     return {
       status: response.status,
       headers: response.headers,
-      body: isJson ? JSON.parse(text) : text,
+      body: isJson ? JSON.parse(content) : content,
     };
   }
-  const get = (path, { token }) => call("GET", path, { token });
+  const get = (path, { token }, query) =>
+    call("GET", query ? `${path}?${new URLSearchParams(query)}` : path, { token });
   const post = (path, { token }, body, headers) => call("POST", path, { token, body, headers });
+  const submit = (path, person, body, key) =>
+    post(path, person, body, key && { "idempotency-key": key });
 
   return {
     url,
@@ -34,17 +39,31 @@ export function createClient(url) {
     signIn: ({ employeeCode }, password = PASSWORD, headers) =>
       post("/auth/login", {}, { employeeCode, password }, headers),
     signOut: (person) => post("/auth/logout", person),
-    changePassword: (person, currentPassword, newPassword) =>
-      post("/auth/password", person, { currentPassword, newPassword }),
+    changePassword: (person, currentPassword, newPassword, key) =>
+      submit("/auth/password", person, { currentPassword, newPassword }, key),
     me: (person) => get("/me", person),
     today: (person) => get("/attendance/today", person),
-    checkIn: (person, changes) => post("/attendance/check-in", person, punchBody(changes)),
-    checkOut: (person, changes) => post("/attendance/check-out", person, punchBody(changes)),
-    file: (person, changes, key) =>
-      post("/complaints", person, { ...DRAFT, ...changes }, key && { "idempotency-key": key }),
-    list: (person, query) => get(`/complaints?${new URLSearchParams(query)}`, person),
+    checkIn: (person, changes, key) =>
+      submit("/attendance/check-in", person, punchBody(changes), key),
+    checkOut: (person, changes, key) =>
+      submit("/attendance/check-out", person, punchBody(changes), key),
+    month: (person, query) => get("/attendance/month", person, query),
+    day: (person, date, query) => get(`/attendance/days/${date}`, person, query),
+    team: (person, query) => get("/team", person, query),
+    unsettled: (person) => get("/team/unsettled", person),
+    photo: (person, photoRef, query) => get(`/photos/${photoRef}`, person, query),
+    correct: (person, body, key) => submit("/corrections", person, body, key),
+    corrections: (person, query) => get("/corrections", person, query),
+    decide: (person, { id }, body, key) => submit(`/corrections/${id}/status`, person, body, key),
+    inbox: (person) => get("/inbox", person),
+    lookUp: (person, key) => get(`/submissions/${encodeURIComponent(key)}`, person),
+    file: (person, changes, key) => submit("/complaints", person, { ...DRAFT, ...changes }, key),
+    list: (person, query) => get("/complaints", person, query),
     detail: (person, { id }) => get(`/complaints/${id}`, person),
-    setStatus: (person, { id }, body) => post(`/complaints/${id}/status`, person, body),
+    setStatus: (person, { id }, body, key) => submit(`/complaints/${id}/status`, person, body, key),
+    reply: (person, { id }, text, key) => submit(`/complaints/${id}/notes`, person, { text }, key),
+    markRead: (person, { id, updatedAt }) => post(`/complaints/${id}/read`, person, { updatedAt }),
+    escalate: (person, { id }, key) => submit(`/complaints/${id}/escalate`, person, undefined, key),
   };
 }
 
@@ -58,7 +77,7 @@ export async function accepted(request) {
 /** The body of an answer that must be this error. */
 export async function refused(request, code) {
   const { status, body } = await request;
-  assert.deepEqual([status, body.code], [API_ERRORS[code].status, code], JSON.stringify(body));
+  assert.deepEqual([status, body.code], [ERROR_STATUS[code], code], JSON.stringify(body));
   return body;
 }
 

@@ -1,4 +1,4 @@
-import { dayProblem, rangeOrderProblem } from "#rules";
+import { isDay, rangeOrderProblem, say } from "#rules";
 import { PlainError } from "../../errors.js";
 import { requireAccount } from "../../people/changes.js";
 import { csvHeader, csvRows } from "../csv.js";
@@ -7,11 +7,14 @@ import { ATTENDANCE_COLUMNS, attendanceRows } from "../exports/attendance.js";
 import { COMPLAINT_COLUMNS, complaintRows } from "../exports/complaints.js";
 import { counted, note, print, progress } from "../output.js";
 
+const dateOptionProblem = (option, value) =>
+  isDay(value) ? null : `${option} must be a date written as yyyy-mm-dd`;
+
 function exportCsv({ columns, rowsOf, noun }, { from, to, code, photos }) {
   const problem =
-    dayProblem(from, "--from") ??
-    dayProblem(to, "--to") ??
-    rangeOrderProblem({ from, to }) ??
+    dateOptionProblem("--from", from) ??
+    dateOptionProblem("--to", to) ??
+    (from > to ? say(rangeOrderProblem({ from, to })) : null) ??
     (photos === "" ? "--photos needs the name of a folder" : null);
   if (problem) throw new PlainError(problem);
 

@@ -1,4 +1,5 @@
-import { DAY_MS, startOfDay } from "../../time.js";
+import { DAY_MS } from "#rules";
+import { startOfDay } from "../../time.js";
 import { localTime } from "./localTime.js";
 import { pagesOf } from "./pages.js";
 

@@ -1,5 +1,5 @@
 import { TZDate } from "@date-fns/tz";
-import { MINUTE_MS } from "../../time.js";
+import { MINUTE_MS } from "#rules";
 
 // Asking Intl for an offset is slow, and zones change theirs only on the quarter hour.
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;

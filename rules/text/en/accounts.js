@@ -1,0 +1,15 @@
+export default {
+  "employeeCode.required": "Employee ID is required",
+  "employeeCode.tooLong": "Employee ID must be at most {max} characters",
+  "password.required": "Password is required",
+  "password.tooLong": "Password must be at most {max} characters",
+  "currentPassword.required": "Current password is required",
+  "currentPassword.tooLong": "Current password must be at most {max} characters",
+  "currentPassword.wrong": "Current password is wrong",
+  "newPassword.required": "New password is required",
+  "newPassword.tooShort": "New password must be at least {min} characters",
+  "newPassword.tooLong": "New password must be at most {max} characters",
+  "newPassword.tooSimple": "New password needs at least one letter and one digit",
+  "newPassword.unchanged": "New password must differ from the current one",
+  "newPassword.rule": "{min} to {max} characters, with a letter and a digit",
+};
