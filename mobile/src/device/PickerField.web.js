@@ -7,23 +7,27 @@ import { space } from "../constants/metrics";
 import { surfaces } from "../constants/surfaces";
 import { textStyles } from "../constants/textStyles";
 
-const DateInput = (props) => createElement("input", { ...props, type: "date" });
+const BrowserInput = (props) => createElement("input", props);
 
-export default function DayPicker({ label, day, latest, onPick }) {
-  // Typing passes through dates that would be refused, so it counts only on Enter or on leaving.
+const IS_WHOLE = { date: isDay, time: Boolean };
+
+export default function PickerField({ mode, label, value, earliest, latest, onPick }) {
+  // Typing passes through values that would be refused, so it counts only on Enter or on leaving.
   const [typed, setTyped] = useState(null);
   const keyIsDown = useRef(false);
 
-  function pick(value) {
+  function pick(picked) {
     keyIsDown.current = false;
     setTyped(null);
-    if (isDay(value)) onPick(value);
+    if (IS_WHOLE[mode](picked)) onPick(picked);
   }
 
   return (
-    <DateInput
+    <BrowserInput
+      type={mode}
       aria-label={label}
-      value={typed ?? day}
+      value={typed ?? value ?? ""}
+      min={earliest}
       max={latest}
       onKeyDown={({ key }) => (key === "Enter" ? pick(typed) : (keyIsDown.current = true))}
       onKeyUp={() => (keyIsDown.current = false)}
