@@ -1,6 +1,6 @@
 // An "instant" is milliseconds since 1970, always taken from this process's clock.
 import { tzOffset } from "@date-fns/tz";
-import { DAY_MS, MINUTE_MS } from "#rules";
+import { DAY_MS, MINUTE_MS, utcDayAt } from "#rules";
 
 export const isoOrNull = (instant) => (instant === null ? null : new Date(instant).toISOString());
 
@@ -21,13 +21,55 @@ export function isTimeZone(name) {
   return true;
 }
 
+const REMEMBERED_MAX = 10_000;
+
+/** Keeps the results of `work`, whose arguments are text or numbers. Nobody may change them. */
+export function remembered(work) {
+  const results = new Map();
+  return (...parameters) => {
+    const key = parameters.join(" ");
+    let result = results.get(key);
+    if (result === undefined) {
+      if (results.size === REMEMBERED_MAX) results.clear();
+      results.set(key, (result = work(...parameters)));
+    }
+    return result;
+  };
+}
+
 // tzOffset keeps a formatter for every spelling, so it is given only one.
-const offsetMs = (timeZone, instant) =>
-  Math.round(tzOffset(timeZone.toLowerCase(), new Date(instant)) * MINUTE_MS);
+const askIntl = (timeZone, instant) => tzOffset(timeZone.toLowerCase(), new Date(instant));
+
+/**
+ * The zone's offsets from two days before `day` to three days after it: `{before, after}` in
+ * minutes east of UTC, and `changesAt`, the instant between them, or null if they are the same.
+ */
+export const offsetsAround = remembered((day, timeZone) => {
+  let [early, late] = [-2, 4].map((days) => Date.parse(day) + days * DAY_MS);
+  const [before, after] = [askIntl(timeZone, early), askIntl(timeZone, late)];
+  if (before === after) return { before, after, changesAt: null };
+  while (late - early > 1) {
+    const middle = Math.floor((early + late) / 2);
+    if (askIntl(timeZone, middle) === before) early = middle;
+    else late = middle;
+  }
+  return { before, after, changesAt: late };
+});
+
+const offsetsOfUtcDay = remembered((dayNumber, timeZone) =>
+  offsetsAround(utcDayAt(dayNumber * DAY_MS), timeZone),
+);
+
+/** Minutes east of UTC. Intl is slow, so it is asked only once for each zone and day. */
+export function offsetAt(instant, timeZone) {
+  const { before, after, changesAt } = offsetsOfUtcDay(Math.floor(instant / DAY_MS), timeZone);
+  return instant < changesAt ? before : after;
+}
+
+const offsetMs = (timeZone, instant) => Math.round(offsetAt(instant, timeZone) * MINUTE_MS);
 
 /** The calendar day, as yyyy-mm-dd, that `instant` falls on in the zone. */
-export const dayAt = (instant, timeZone) =>
-  new Date(instant + offsetMs(timeZone, instant)).toISOString().slice(0, 10);
+export const dayAt = (instant, timeZone) => utcDayAt(instant + offsetMs(timeZone, instant));
 
 /**
  * When the zone's clocks show `clockTime` (HH:MM) on `day`. A time that daylight saving skips moves

@@ -15,6 +15,9 @@ export default {
   "punch.badAccuracy": "Accuracy must be a number, 0 or more",
   "punch.noLocation": "Location is missing",
 
+  "shift.notTimes": "A shift must be two times, such as 22:00-06:00",
+  "shift.badLength": "A shift must last {min} to {max} hours",
+
   "address.tooLong": "Address must be at most {max} characters",
   "photo.required": "Photo is required",
   "photo.tooLarge": "Photo is too large",
