@@ -1,21 +1,57 @@
-import { prepareOne } from "../db/executor.js";
+// An account is a person's row. Their site and the rest of their posting depend on the date.
+import { prepare, prepareOne } from "../db/executor.js";
+import { foldedKey, matchKey } from "../matchKeys.js";
 
-/** What makes two employee codes, or two site names, the same. */
-export const matchKey = (text) =>
-  text.trim().normalize("NFC").toLowerCase().toUpperCase().toLowerCase();
+export { matchKey };
 
-/** Accounts: each person's row with their site's name and hours. */
+/** All that a request needs to know of its caller. */
+const ACCOUNT_COLUMNS = [
+  "id",
+  "employeeCode",
+  "name",
+  "role",
+  "supervisorId",
+  "active",
+  "passwordIsTemporary",
+].map((column) => `users.${column}`);
+
 export const selectAccounts = (db) =>
   db
     .selectFrom("users")
     .innerJoin("sites", "sites.id", "users.siteId")
-    .selectAll("users")
-    .select(["sites.name as site", "timeZone", "closingTime", "closedEarlyOn", "closedEarlyAt"]);
+    .select(ACCOUNT_COLUMNS)
+    .select(["users.siteId", "users.department"])
+    .select(["sites.name as site", "timeZone", "closingTime"]);
 
-const accountByKey = prepareOne((db, $) => selectAccounts(db).where("codeKey", "=", $.codeKey));
+const accountById = prepareOne((db, $) => selectAccounts(db).where("users.id", "=", $.id));
+const accountsByFoldedKey = prepare((db, $) =>
+  selectAccounts(db).select(["codeKey", "passwordHash"]).where("foldedKey", "=", $.foldedKey),
+);
+const updatePassword = prepare((db, $) =>
+  db
+    .updateTable("users")
+    .set({ passwordHash: $.passwordHash, passwordIsTemporary: $.passwordIsTemporary })
+    .where("id", "=", $.id),
+);
 
-export const findAccount = (executor, employeeCode) =>
-  accountByKey(executor, { codeKey: matchKey(employeeCode) });
+export const readAccount = (executor, id) => accountById(executor, { id });
+
+/** Of the accounts that share the code's folded key, the one that is meant: exact, then plain. */
+export function chooseAccount(alike, employeeCode) {
+  if (alike.length === 1) return alike[0];
+  const withKey = (key) => alike.find(({ codeKey }) => codeKey === key);
+  return withKey(matchKey(employeeCode)) ?? withKey(foldedKey(employeeCode));
+}
+
+/** The account of a typed employee ID, with its `passwordHash`. */
+export async function findAccount(executor, employeeCode) {
+  const alike = await accountsByFoldedKey(executor, { foldedKey: foldedKey(employeeCode) });
+  return chooseAccount(alike, employeeCode);
+}
+
+/** A generated password is temporary; one that somebody chose is not. */
+export const savePasswordHash = (tx, id, { passwordHash, isTemporary = false }) =>
+  updatePassword(tx, { id, passwordHash, passwordIsTemporary: Number(isTemporary) });
 
 export const toUser = (account) => ({
   id: account.id,

@@ -1,5 +1,5 @@
 import { ROLE } from "#rules";
-import { matchKey } from "../auth/accounts.js";
+import { foldedKey, matchKey } from "../matchKeys.js";
 import { newId } from "../db/ids.js";
 import { serverTimeZone } from "../time.js";
 import { CHANGEABLE } from "./queries.js";
@@ -49,6 +49,7 @@ export class Roster {
       id: newId(),
       employeeCode: employeeCode.trim(),
       codeKey: matchKey(employeeCode),
+      foldedKey: foldedKey(employeeCode),
       supervisorId: null,
       active: 1,
     };

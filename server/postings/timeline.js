@@ -1,0 +1,114 @@
+// What held for a person on each date of a range, read with one query.
+import { inBatches } from "../db/batches.js";
+import { prepare } from "../db/executor.js";
+import { SITE_SETTINGS } from "../sites/sites.js";
+import { holds, POSTING_FIELDS } from "./stretches.js";
+
+const selectRows = (db, { from, to }) =>
+  db
+    .selectFrom("users")
+    .innerJoin("postings", "postings.userId", "users.id")
+    .innerJoin("sites", "sites.id", "postings.siteId")
+    .leftJoin("spells", (join) =>
+      join
+        .onRef("spells.userId", "=", "users.id")
+        .on("spells.to", ">=", from)
+        .on("spells.from", "<=", to),
+    )
+    .select(["postings.userId", "createdOn", "postings.from", "postings.to", "isOperator"])
+    .select(POSTING_FIELDS.map((field) => `postings.${field}`))
+    .select(["sites.name", ...SITE_SETTINGS, "spells.from as joined", "spells.to as left"])
+    .where("postings.to", ">=", from)
+    .where("postings.from", "<=", to);
+
+const rowsOfPerson = prepare((db, $) => selectRows(db, $).where("users.id", "=", $.userId));
+const rowsOfTeam = prepare((db, $) => selectRows(db, $).where("supervisorId", "=", $.supervisorId));
+
+const toSite = (row) => ({
+  id: row.siteId,
+  name: row.name,
+  timeZone: row.timeZone,
+  closingTime: row.closingTime,
+  lat: row.lat,
+  lng: row.lng,
+  radiusM: row.radiusM,
+  officerId: row.officerId,
+  resolveDays: row.resolveDays,
+});
+
+export const weekdaysOf = (weeklyOff) =>
+  weeklyOff === null ? null : weeklyOff.split(",").filter(Boolean);
+
+class Timeline {
+  #range;
+  // One for each stretch and spell that meet the range.
+  #parts = [];
+
+  constructor(range, createdOn) {
+    this.#range = range;
+    /** The day on which the account was made. */
+    this.createdOn = createdOn;
+  }
+
+  include(row, site) {
+    const { from, to, department, shift, grace, joined, left } = row;
+    const posting = { site, department, shift, grace, weeklyOff: weekdaysOf(row.weeklyOff) };
+    const spell = row.isOperator && joined ? { from: joined, to: left } : null;
+    this.#parts.push({ from, to, posting, spell });
+  }
+
+  #check(date) {
+    if (!holds(this.#range, date)) throw new Error(`The timeline was not read for ${date}`);
+  }
+
+  /** `{site, department, shift, grace, weeklyOff}`. Every date has one, employed or not. */
+  postingOn(date) {
+    this.#check(date);
+    return this.#parts.find((part) => holds(part, date)).posting;
+  }
+
+  /** Whether the date was spent employed, as an operator. */
+  employedOn(date) {
+    this.#check(date);
+    return this.#parts.some((part) => holds(part, date) && part.spell && holds(part.spell, date));
+  }
+}
+
+function toTimelines(rows, range) {
+  const timelines = new Map();
+  const sites = new Map();
+  for (const row of rows) {
+    if (!timelines.has(row.userId)) timelines.set(row.userId, new Timeline(range, row.createdOn));
+    if (!sites.has(row.siteId)) sites.set(row.siteId, toSite(row));
+    timelines.get(row.userId).include(row, sites.get(row.siteId));
+  }
+  return timelines;
+}
+
+export async function readTimeline(executor, userId, { from, to }) {
+  return toTimelines(await rowsOfPerson(executor, { userId, from, to }), { from, to }).get(userId);
+}
+
+/** The timelines, by id, of all whose supervisor this is now, whatever their role or state. */
+export async function readTeamTimelines(executor, supervisorId, { from, to }) {
+  return toTimelines(await rowsOfTeam(executor, { supervisorId, from, to }), { from, to });
+}
+
+/** The timelines of these people, by id. */
+export async function readTimelines(executor, userIds, range) {
+  const queryFor = (batch) => selectRows(executor, range).where("users.id", "in", batch);
+  return toTimelines(await inBatches(userIds, queryFor), range);
+}
+
+/** The ids of those posted at a site on some date of the range, employed or not. */
+export async function findPostedAt(executor, siteId, { from, to }) {
+  const rows = await executor
+    .selectFrom("postings")
+    .select("userId")
+    .distinct()
+    .where("siteId", "=", siteId)
+    .where("to", ">=", from)
+    .where("from", "<=", to)
+    .execute();
+  return rows.map(({ userId }) => userId);
+}
