@@ -1,12 +1,15 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "kysely";
-import { PlainError } from "../errors.js";
+import { DatabaseUnavailable, PlainError } from "../errors.js";
 import { createInitialSchema } from "./migrations/001-initial.js";
-import { upgradeToFormat2 } from "./migrations/002/index.js";
+import { FORMAT_2_STEPS } from "./migrations/002/index.js";
 
-// Append only: a released migration never changes.
-const MIGRATIONS = [createInitialSchema, upgradeToFormat2];
+// Append only: a released migration never changes. Each names its steps, `step(tx, dialect)`.
+const MIGRATIONS = [{ tables: createInitialSchema }, FORMAT_2_STEPS];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
+
+export const READ_VERSION = `SELECT max(version) AS version FROM "schemaVersions"`;
 
 const FIND_VERSION_TABLE = {
   sqlite: sql`SELECT 1 FROM sqlite_master WHERE name = 'schemaVersions'`,
@@ -18,10 +21,7 @@ const FIND_VERSION_TABLE = {
 export async function readSchemaVersion(db, executor = db.read) {
   const { rows } = await FIND_VERSION_TABLE[db.dialect].execute(executor);
   if (rows.length === 0) return 0;
-  const { version } = await executor
-    .selectFrom("schemaVersions")
-    .select((eb) => eb.fn.max("version").as("version"))
-    .executeTakeFirst();
+  const [{ version }] = (await sql.raw(READ_VERSION).execute(executor)).rows;
   if (version > SCHEMA_VERSION) {
     throw new PlainError(
       `${db.location} was written by a newer release (schema ${version}; this one knows ` +
@@ -31,17 +31,42 @@ export async function readSchemaVersion(db, executor = db.read) {
   return version;
 }
 
+/** Refuses to go on with a database that no longer has the format it was opened in. */
+export function requireCurrentFormat(version) {
+  if (version !== SCHEMA_VERSION) throw databaseChanged();
+}
+
+export const databaseChanged = () =>
+  new DatabaseUnavailable(
+    new Error("it was upgraded, moved or replaced while in use. Restart the server."),
+  );
+
+/**
+ * Brings the schema to `upTo` inside a transaction of `db.reshape`, and returns the version that it
+ * found. `report(text)` hears of each step of an upgrade, and nothing of a new database.
+ */
+export async function applyMigrations(db, tx, { upTo = SCHEMA_VERSION, report } = {}) {
+  // Read under the lock, since another process may just have migrated.
+  const found = await readSchemaVersion(db, tx);
+  if (found === 0) {
+    await sql`CREATE TABLE "schemaVersions" (version integer PRIMARY KEY)`.execute(tx);
+  }
+  for (let version = found + 1; version <= upTo; version++) {
+    const steps = Object.entries(MIGRATIONS[version - 1]);
+    for (const [index, [subject, step]] of steps.entries()) {
+      if (found > 0) {
+        report?.(
+          `Upgrading to format ${version}, step ${index + 1} of ${steps.length}: ${subject}`,
+        );
+      }
+      // SQLite blocks the event loop, and requests that came meanwhile are owed their 503.
+      await nextTurn();
+      await step(tx, db.dialect);
+    }
+    await tx.insertInto("schemaVersions").values({ version }).execute();
+  }
+  return found;
+}
+
 /** Applies all pending migrations or none, and returns the version that it found. */
-export const migrate = (db) =>
-  db.write(async (tx) => {
-    // Read under the lock, since another process may just have migrated.
-    const found = await readSchemaVersion(db, tx);
-    if (found === 0) {
-      await sql`CREATE TABLE "schemaVersions" (version integer PRIMARY KEY)`.execute(tx);
-    }
-    for (let version = found + 1; version <= SCHEMA_VERSION; version++) {
-      await MIGRATIONS[version - 1](tx, db.dialect);
-      await tx.insertInto("schemaVersions").values({ version }).execute();
-    }
-    return found;
-  });
+export const migrate = (db, options) => db.reshape((tx) => applyMigrations(db, tx, options));

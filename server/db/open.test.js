@@ -64,7 +64,7 @@ describeOnEachDatabase("The database", (backend) => {
     const settings = await newSettings(t, backend);
     createSqliteFile(settings);
     await using(connect(settings), async (db) => {
-      await db.write((tx) => sql`CREATE TABLE complaints (other text)`.execute(tx));
+      await db.reshape((tx) => sql`CREATE TABLE complaints (other text)`.execute(tx));
       await assert.rejects(openDatabase(settings, { create: true }), /Cannot open .*complaints/);
       assert.equal(await readSchemaVersion(db), 0);
       await assert.rejects(rowsOf(db, "users"));

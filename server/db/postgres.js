@@ -1,8 +1,10 @@
+import { Socket } from "node:net";
 import { crc32 } from "node:zlib";
 import { PostgresAdapter, PostgresIntrospector, PostgresQueryCompiler } from "kysely";
 import pg from "pg";
 import { DatabaseUnavailable, PlainError } from "../errors.js";
 import { createExecutor } from "./executor.js";
+import { READ_VERSION, requireCurrentFormat } from "./migrate.js";
 
 const DIALECT = {
   Adapter: PostgresAdapter,
@@ -11,10 +13,17 @@ const DIALECT = {
 };
 const CONNECT_TIMEOUT_MS = 4000;
 const ANSWER_GRACE_MS = 1000;
+const UNDEFINED_TABLE = "42P01";
 
 // Advisory lock classes. Every write holds the first: `write` alone, `writeFor` along with others.
 const EVERYTHING = 0x6f616701;
 const ONE_SUBJECT = 0x6f616702;
+const LOCK_EVERYTHING = `pg_advisory_xact_lock(${EVERYTHING}, 0)`;
+
+// At this level each later statement sees all that the lock's last holder committed.
+const BEGIN = "BEGIN ISOLATION LEVEL READ COMMITTED;";
+// The database's owner may have set a limit that suits requests, and not an upgrade.
+const BEGIN_RESHAPING = `${BEGIN} SET LOCAL statement_timeout = 0; SELECT ${LOCK_EVERYTHING}`;
 
 // Connection, read-only, sign-in, no database, rollback, resources, lock, shutdown and I/O errors.
 const OUTAGE_STATE = /^(08|25006|25P03|28|3D|40|53|55P03|57|58)/;
@@ -36,18 +45,21 @@ const executorOn = (queryable) =>
     return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
   });
 
-function createPool(connectionString, waitMs, max) {
+/** Runs `before`, if any, and checks the format in the same round trip. */
+async function requireFormat(queryable, before = "") {
+  const results = await queryable.query(before + READ_VERSION).catch((error) => {
+    if (error.code !== UNDEFINED_TABLE) reportOutage(error);
+  });
+  requireCurrentFormat([results].flat().at(-1)?.rows[0].version);
+}
+
+function createPool(options) {
   const pool = new pg.Pool({
-    connectionString,
-    max,
     types,
     keepAlive: true,
     application_name: "oag",
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    lock_timeout: waitMs,
-    query_timeout: waitMs + ANSWER_GRACE_MS,
-    // A server that vanishes in mid-transaction must not keep its locks.
-    idle_in_transaction_session_timeout: waitMs * 4,
+    ...options,
   });
   // A lost connection also fails its query, which reports it; unheard, it would end the process.
   const ignore = () => {};
@@ -66,20 +78,31 @@ function describe(connectionString) {
 
 export function connectPostgres(connectionString, waitMs) {
   const location = describe(connectionString);
-  // Two pools, so that writes waiting for a lock leave connections for reads.
-  const readers = createPool(connectionString, waitMs, 6);
-  const writers = createPool(connectionString, waitMs, 10);
+  const sockets = new Set();
+  function openSocket() {
+    const socket = new Socket().on("close", () => sockets.delete(socket));
+    sockets.add(socket);
+    return socket;
+  }
+  const patient = { connectionString, stream: openSocket, lock_timeout: waitMs };
+  const prompt = {
+    ...patient,
+    query_timeout: waitMs + ANSWER_GRACE_MS,
+    // A server that vanishes in mid-transaction must not keep its locks.
+    idle_in_transaction_session_timeout: waitMs * 4,
+  };
+  // Separate pools, so that writes waiting for a lock leave connections for reads.
+  const readers = createPool({ ...prompt, max: 6 });
+  const writers = createPool({ ...prompt, max: 10 });
+  const reshapers = createPool({ ...patient, max: 1 });
   const executors = new WeakMap();
 
-  async function transact(locks, work) {
-    const client = await writers.connect().catch(reportOutage);
+  async function transact(pool, begin, work) {
+    const client = await pool.connect().catch(reportOutage);
     if (!executors.has(client)) executors.set(client, executorOn(client));
     let broken = false;
     try {
-      // At this level each later statement sees all that the lock's last holder committed.
-      await client
-        .query(`BEGIN ISOLATION LEVEL READ COMMITTED; SELECT ${locks}`)
-        .catch(reportOutage);
+      await begin(client);
       const result = await work(executors.get(client));
       await client.query("COMMIT").catch(reportOutage);
       return result;
@@ -92,17 +115,28 @@ export function connectPostgres(connectionString, waitMs) {
     }
   }
 
+  const writeUnder = (locks, work) =>
+    transact(writers, (client) => requireFormat(client, `${BEGIN} SELECT ${locks};`), work);
+
   return {
     dialect: "postgres",
     location,
     read: executorOn(readers),
-    write: (work) => transact(`pg_advisory_xact_lock(${EVERYTHING}, 0)`, work),
+    write: (work) => writeUnder(LOCK_EVERYTHING, work),
     writeFor: (subject, work) =>
-      transact(
+      writeUnder(
         `pg_advisory_xact_lock_shared(${EVERYTHING}, 0),
          pg_advisory_xact_lock(${ONE_SUBJECT}, ${crc32(subject) >>> 1})`,
         work,
       ),
-    close: () => Promise.all([readers.end(), writers.end()]),
+    reshape: (work) =>
+      transact(reshapers, (client) => client.query(BEGIN_RESHAPING).catch(reportOutage), work),
+    requireUnchanged: () => requireFormat(readers),
+    async close() {
+      // A database that has stopped answering would never return the goodbye.
+      const hangUp = () => sockets.forEach((socket) => socket.destroy());
+      setTimeout(hangUp, ANSWER_GRACE_MS).unref();
+      await Promise.all([readers, writers, reshapers].map((pool) => pool.end()));
+    },
   };
 }

@@ -1,21 +1,27 @@
-import { chmodSync, existsSync, mkdirSync, readdirSync, writeFileSync } from "node:fs";
+import { chmodSync, existsSync, mkdirSync, readdirSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import Database from "better-sqlite3";
-import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
-import { DatabaseUnavailable, PlainError } from "../errors.js";
-import { createExecutor } from "./executor.js";
+import { sql } from "kysely";
+import { PlainError } from "../errors.js";
 import { createWriteQueue } from "./groupCommit.js";
+import { databaseChanged, READ_VERSION, requireCurrentFormat } from "./migrate.js";
+import { openConnection } from "./sqliteConnection.js";
 
-const DIALECT = {
-  Adapter: SqliteAdapter,
-  QueryCompiler: SqliteQueryCompiler,
-  Introspector: SqliteIntrospector,
-};
-const OUTAGE_CODE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|CORRUPT|NOTADB|PROTOCOL)/;
-// Small, since photos would only wash through a larger one; the system caches the file as well.
-const CACHE_KIB = 4096;
 const CHECKPOINT_PAGES = 2000;
 const WAL_KEPT_BYTES = 64 * 1024 * 1024;
+const RESHAPE_CACHE_KIB = 64 * 1024;
+
+const DURABLE = [
+  "journal_mode = WAL",
+  "synchronous = FULL",
+  "fullfsync = ON",
+  // Fewer checkpoints, each copying a busy page once however often it changed.
+  `wal_autocheckpoint = ${CHECKPOINT_PAGES}`,
+  `journal_size_limit = ${WAL_KEPT_BYTES}`,
+];
+// With temp_store, savepoints keep their undo pages in memory rather than in a file.
+const FOR_WRITES = [...DURABLE, "foreign_keys = ON", "temp_store = MEMORY"];
+// A table that others refer to can be rebuilt only while foreign keys are off.
+const FOR_RESHAPING = [...DURABLE, "foreign_keys = OFF", `cache_size = -${RESHAPE_CACHE_KIB}`];
 
 export const sqliteFile = (settings) => path.join(settings.dataDir, "oag.sqlite");
 
@@ -37,91 +43,37 @@ export function createSqliteFile(settings) {
   }
 }
 
-function reportingOutage(action) {
-  try {
-    return action();
-  } catch (error) {
-    throw OUTAGE_CODE.test(error.code) ? new DatabaseUnavailable(error) : error;
-  }
+/** Tells a file from another that has taken its name. Undefined if there is none. */
+function identityOf(file) {
+  const stats = statSync(file, { bigint: true, throwIfNoEntry: false });
+  return stats && `${stats.dev}:${stats.ino}`;
 }
 
-function prepareStatement(handle, sql) {
-  const statement = handle.prepare(sql);
-  if (!statement.reader) {
-    return (parameters) => ({
-      rows: [],
-      numAffectedRows: BigInt(statement.run(parameters).changes),
-    });
-  }
-  // Rows are fetched as arrays, since the driver takes twice as long to make objects of them.
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  const blankRow = Object.fromEntries(names.map((name) => [name, null]));
-  function toRow(values) {
-    const row = { ...blankRow };
-    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
-    return row;
-  }
-  return (parameters) => ({ rows: statement.all(parameters).map(toRow) });
-}
-
-function openConnection(file, { timeout, pragmas }) {
-  const handle = reportingOutage(() => new Database(file, { fileMustExist: true, timeout }));
-  try {
-    for (const pragma of [`cache_size = -${CACHE_KIB}`, ...pragmas]) {
-      reportingOutage(() => handle.pragma(pragma));
-    }
-  } catch (error) {
-    handle.close();
-    throw error;
-  }
-  const statements = new Map();
-
-  function execute({ sql, parameters, statementName }) {
-    const statement = statements.get(statementName) ?? prepareStatement(handle, sql);
-    if (statementName) statements.set(statementName, statement);
-    return statement(parameters);
-  }
-
-  return {
-    handle,
-    executor: createExecutor(DIALECT, (query) => reportingOutage(() => execute(query))),
-    run: (sql) => reportingOutage(() => execute({ sql, parameters: [], statementName: sql })),
-  };
-}
-
-/** Opened by the first write, so that a database which is only looked at stays untouched. */
-function createWriter(file) {
+/**
+ * Opened by the first write, so that a database which is only looked at stays untouched.
+ * `check` may refuse a transaction by throwing.
+ */
+function createWriter(file, pragmas, check) {
   let connection;
   return {
     get executor() {
       return connection.executor;
     },
-    run: (sql) => connection.run(sql),
+    run: (text) => connection.run(text),
     inTransaction: () => connection.handle.inTransaction,
-    close: () => connection?.handle.close(),
+    close() {
+      connection?.handle.close();
+      connection = undefined;
+    },
     tryBegin() {
       try {
-        connection ??= openConnection(file, {
-          // SQLite's own waiting would stop the event loop; the write queue waits instead.
-          timeout: 0,
-          pragmas: [
-            "journal_mode = WAL",
-            "synchronous = FULL",
-            "fullfsync = ON",
-            "foreign_keys = ON",
-            // Savepoints keep their undo pages here rather than in a file.
-            "temp_store = MEMORY",
-            // Fewer checkpoints, each copying a busy page once however often it changed.
-            `wal_autocheckpoint = ${CHECKPOINT_PAGES}`,
-            `journal_size_limit = ${WAL_KEPT_BYTES}`,
-          ],
-        });
+        // SQLite's own waiting would stop the event loop; the write queue waits instead.
+        connection ??= openConnection(file, { timeout: 0, pragmas });
         connection.run("BEGIN IMMEDIATE");
+        check?.();
         return true;
       } catch (error) {
+        if (connection?.handle.inTransaction) connection.run("ROLLBACK");
         if (error.cause?.code?.startsWith("SQLITE_BUSY")) return false;
         throw error;
       }
@@ -129,10 +81,33 @@ function createWriter(file) {
   };
 }
 
+async function reshape(file, waitMs, work) {
+  const writer = createWriter(file, FOR_RESHAPING);
+  const queue = createWriteQueue(writer, waitMs);
+  try {
+    return await queue.write(async (tx) => {
+      const result = await work(tx);
+      const { rows } = await sql`SELECT * FROM pragma_foreign_key_check LIMIT 1`.execute(tx);
+      if (rows.length === 0) return result;
+      throw new Error(`a row of ${rows[0].table} refers to a missing row of ${rows[0].parent}`);
+    });
+  } finally {
+    await queue.idle();
+    writer.close();
+  }
+}
+
 export function connectSqlite(file, waitMs) {
+  const identity = identityOf(file);
   // With a write-ahead log a reader waits only while another program opens or repairs the file.
   const reader = openConnection(file, { timeout: waitMs, pragmas: ["query_only = ON"] });
-  const writer = createWriter(file);
+
+  function requireUnchanged() {
+    if (identityOf(file) !== identity) throw databaseChanged();
+    requireCurrentFormat(reader.run(READ_VERSION).rows[0].version);
+  }
+
+  const writer = createWriter(file, FOR_WRITES, requireUnchanged);
   const queue = createWriteQueue(writer, waitMs);
   return {
     dialect: "sqlite",
@@ -140,6 +115,8 @@ export function connectSqlite(file, waitMs) {
     read: reader.executor,
     write: queue.write,
     writeFor: (_subject, work) => queue.write(work),
+    reshape: (work) => reshape(file, waitMs, work),
+    requireUnchanged: async () => requireUnchanged(),
     async close() {
       await queue.idle();
       reader.handle.close();

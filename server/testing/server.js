@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { connect, openDatabase } from "../db/open.js";
+import { connect, openDatabase, upgradeDatabase } from "../db/open.js";
 import { buildApp } from "../http/app.js";
 import { errorSchema } from "../schemas.js";
 import { loadSettings } from "../settings.js";
@@ -31,7 +31,8 @@ export async function startServer(t, backend, { env: given, waitMs, extend, ...o
   });
   const env = { ...(given?.DATA_DIR ? {} : await backend.newDatabase(t)), ...given };
   const settings = settingsFrom(env);
-  const db = await openDatabase(settings, { create: true });
+  const db = await openDatabase(settings, { create: true, allowOlder: true });
+  if (db.isOlder) await upgradeDatabase(db);
   const serverDb = await connect(settings, waitMs);
   closers.push(db.close, serverDb.close);
 
