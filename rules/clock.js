@@ -2,13 +2,15 @@
 // yyyy-mm-ddTHH:MM on that clock. `offsets` describes it for a few days: `{before, after}` are
 // minutes east of UTC, on either side of `changesAt`, which is an instant or null.
 import { isDay, MINUTE_MS, shiftDay } from "./calendar.js";
+import { isClockTime, parseShift } from "./workday.js";
 
 export const UTC_OFFSETS = { before: 0, after: 0, changesAt: null };
 
 export const isLocalTime = (value) =>
   typeof value === "string" &&
-  /^.{10}T([01]\d|2[0-3]):[0-5]\d$/.test(value) &&
-  isDay(value.slice(0, 10));
+  isDay(value.slice(0, 10)) &&
+  value[10] === "T" &&
+  isClockTime(value.slice(11));
 
 const offsetAt = (instant, { before, after, changesAt }) =>
   changesAt !== null && instant >= changesAt ? after : before;
@@ -32,8 +34,8 @@ export const spanOf = ({ from, to }, offsets) => ({
 
 /** The local times of a shift, such as "22:00-06:00", that starts on `date`. */
 export function shiftPeriod(date, shift) {
-  const [starts, ends] = shift.split("-");
-  return { from: `${date}T${starts}`, to: `${ends > starts ? date : shiftDay(date, 1)}T${ends}` };
+  const { start, end, endsNextDay } = parseShift(shift);
+  return { from: `${date}T${start}`, to: `${endsNextDay ? shiftDay(date, 1) : date}T${end}` };
 }
 
 export const shiftSpan = (date, shift, offsets) => spanOf(shiftPeriod(date, shift), offsets);

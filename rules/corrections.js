@@ -89,10 +89,12 @@ function periodsProblem({ date, kind, periods }, context) {
   return problems.map(({ from, to }) => from ?? to).find(Boolean);
 }
 
-function dateProblem({ date, kind }, today) {
+function dateProblem({ date, kind }, { today, hasPunch }) {
   if (!isDay(date)) return dayProblem(date);
-  const isAhead = kind !== CORRECTION_KIND.LEAVE && today !== undefined && date > today;
-  return isAhead ? message("correction.dayAhead") : null;
+  // Only a clock that ran ahead leaves a punch on a later day.
+  const mayBeAhead =
+    kind === CORRECTION_KIND.LEAVE || (kind === CORRECTION_KIND.NOT_WORKED && hasPunch);
+  return !mayBeAhead && today !== undefined && date > today ? message("correction.dayAhead") : null;
 }
 
 function lastDateProblem({ date, kind, lastDate }, today) {
@@ -110,11 +112,11 @@ function lastDateProblem({ date, kind, lastDate }, today) {
 
 /**
  * All that can be judged without the person's other days. `context` holds what is known of `today`
- * (their current day), `now` and the day's `offsets`.
+ * (their current day), `now`, the day's `offsets` and whether it `hasPunch`.
  */
 export const correctionProblems = (draft, context = {}) =>
   fieldProblems({
-    date: dateProblem(draft, context.today),
+    date: dateProblem(draft, context),
     lastDate: lastDateProblem(draft, context.today),
     kind: choiceProblem(draft.kind, CORRECTION_KINDS),
     periods: periodsProblem(draft, context),

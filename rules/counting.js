@@ -2,6 +2,7 @@
 import { HOUR_MS, weekdayOf } from "./calendar.js";
 import { localAt, minutesBetween, shiftSpan, spanOf } from "./clock.js";
 import { CORRECTION_KIND, CORRECTION_STATUS, coversDate } from "./corrections.js";
+import { PLACE } from "./workday.js";
 
 export * from "./clock.js";
 
@@ -90,7 +91,8 @@ export function decidingCorrection({ date, mark }, corrections) {
 
 function flagsOf({ checkIn, checkOut }) {
   const flags = [];
-  if (checkIn?.place === "OUTSIDE" || checkOut?.place === "OUTSIDE") flags.push(FLAG.OUTSIDE_SITE);
+  if (checkIn?.place === PLACE.OUTSIDE || checkOut?.place === PLACE.OUTSIDE)
+    flags.push(FLAG.OUTSIDE_SITE);
   if (checkIn?.mocked || checkOut?.mocked) flags.push(FLAG.MOCKED);
   return flags;
 }
