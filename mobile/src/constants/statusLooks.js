@@ -1,5 +1,10 @@
 import { palette, tones } from "./palette";
 
+const UNKNOWN_LOOK = { tone: tones.slate, icon: "help-circle" };
+
+/** A value that a newer server has added gets a neutral look. */
+export const lookOf = (looks, value) => (Object.hasOwn(looks, value) ? looks[value] : UNKNOWN_LOOK);
+
 export const COMPLAINT_STATUS_LOOK = {
   PENDING: { tone: tones.orange, icon: "alert-circle" },
   WAITING_MGMT: { tone: tones.violet, icon: "hourglass" },
@@ -30,6 +35,7 @@ export const NOTICE_LOOK = {
   error: { tone: tones.red, icon: "alert-circle" },
   warning: { tone: tones.orange, icon: "warning" },
   success: { tone: tones.green, icon: "checkmark-circle" },
+  info: { tone: tones.blue, icon: "information-circle" },
   offline: { tone: tones.slate, icon: "cloud-offline" },
   locked: { tone: tones.slate, icon: "lock-closed" },
 };

@@ -1,1 +1,55 @@
-export default {};
+export default {
+  "common.all": "All",
+  "common.back": "Back",
+  "common.cancel": "Cancel",
+  "common.close": "Close",
+  "common.confirm": "Confirm",
+  "common.loading": "Loading",
+  "common.optional": "Optional",
+  "common.refresh": "Refresh",
+  "common.save": "Save",
+  "common.search": "Search",
+  "common.show": "Show",
+  "common.signOut": "Sign out",
+  "common.submit": "Submit",
+  "common.today": "Today",
+  "common.tryAgain": "Try again",
+  "common.unknown": "Unknown",
+
+  "role.operator": "Operator",
+  "role.supervisor": "Supervisor",
+
+  "tab.attendance": "Attendance",
+  "tab.newComplaint": "New Complaint",
+  "tab.myComplaints": "My Complaints",
+  "tab.dashboard": "Dashboard",
+  "tab.team": "Team",
+  "tab.requests": "Requests",
+  "tab.waiting": "{count} waiting",
+
+  "load.offline": "You are offline",
+  "load.connect": "Connect to see this.",
+  "load.failed": "Could not load this",
+  "load.lastUpdated": "Last updated {when}",
+  "load.connectForMore": "Connect to see older ones.",
+  "load.connectToSend": "You are offline. Connect to send this.",
+
+  "input.showPassword": "Show {field}",
+  "input.hidePassword": "Hide {field}",
+  "input.clearSearch": "Clear search",
+
+  "crash.title": "Something went wrong",
+  "crash.detail": "Everything that was confirmed is safe on the server.",
+  "crash.carryOn": "Carry on",
+
+  "language.label": "Language",
+  "language.notLoaded": "Connect to get this language.",
+
+  "format.dateTime": "{date}, {time}",
+  "format.span": "{from} – {to}",
+  "format.hoursMinutes": "{hours} h {minutes} min",
+  "format.minutes": "{minutes} min",
+  "format.metres": "{distance}\u00A0m",
+  "format.kilometres": "{distance}\u00A0km",
+  "format.siteClock": "Times are on the site's clock ({zone}).",
+};

@@ -1,10 +1,10 @@
-import { ActivityIndicator, Pressable, StyleSheet, Text } from "react-native";
+import { ActivityIndicator, StyleSheet, Text } from "react-native";
 
 import { corners, space, TOUCH_TARGET } from "../../constants/metrics";
 import { palette, tones } from "../../constants/palette";
-import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
 import Icon from "./Icon";
+import Tappable from "./Tappable";
 
 const LOOKS = {
   primary: { color: palette.onNavy, backgroundColor: palette.navy },
@@ -27,26 +27,19 @@ export default function Button({
 }) {
   const { color, backgroundColor } = LOOKS[disabled && !busy ? "disabled" : look];
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      style={({ pressed }) => [
-        styles.button,
-        small && styles.small,
-        { backgroundColor },
-        pressed && surfaces.pressed,
-        style,
-      ]}
+      style={[styles.button, small && styles.small, { backgroundColor }, style]}
     >
       {busy && <ActivityIndicator color={color} aria-hidden />}
       {!busy && icon && <Icon name={icon} color={color} />}
       <Text style={[small ? textStyles.strong : textStyles.cardTitle, styles.label, { color }]}>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,12 +1,12 @@
-import { Pressable, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
 import { corners, space, TOUCH_TARGET } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
-import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
 import Icon from "./Icon";
+import Tappable from "./Tappable";
 
-/** One choice among `options`, each `{ value, label, icon? }`. */
+/** One choice among `options`, each `{ value, label, icon?, lang? }`. */
 export default function ChoiceChips({ label, options, value, onChoose, disabled = false }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
@@ -14,22 +14,19 @@ export default function ChoiceChips({ label, options, value, onChoose, disabled 
         const chosen = option.value === value;
         const color = chosen ? palette.onNavy : palette.secondary;
         return (
-          <Pressable
+          <Tappable
             key={option.value}
             role="radio"
+            lang={option.lang}
             aria-label={option.label}
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChoose(option.value)}
-            style={({ pressed }) => [
-              styles.chip,
-              chosen && styles.chosen,
-              pressed && surfaces.pressed,
-            ]}
+            style={[styles.chip, chosen && styles.chosen]}
           >
             {option.icon && <Icon name={option.icon} color={color} size={16} />}
             <Text style={[textStyles.strong, styles.label, { color }]}>{option.label}</Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { palette, tones } from "../../constants/palette";
 import { reportCrash } from "../../device/crashReports";
+import { t } from "../../utils/text";
 import Button from "./Button";
 import Placard from "./Placard";
 
@@ -32,11 +33,16 @@ export default class CrashBoundary extends Component {
         <Placard
           icon="alert-circle-outline"
           tone={tones.red}
-          title="Something went wrong"
-          detail="Everything that was confirmed is safe on the server."
+          title={t("crash.title")}
+          detail={t("crash.detail")}
         >
-          <Button label="Carry on" onPress={this.carryOn} style={styles.button} />
-          <Button label="Sign out" look="quiet" onPress={this.giveUp} style={styles.button} />
+          <Button label={t("crash.carryOn")} onPress={this.carryOn} style={styles.button} />
+          <Button
+            label={t("common.signOut")}
+            look="quiet"
+            onPress={this.giveUp}
+            style={styles.button}
+          />
         </Placard>
       </View>
     );

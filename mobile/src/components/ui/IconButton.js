@@ -1,20 +1,20 @@
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { corners, TOUCH_TARGET } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
-import { surfaces } from "../../constants/surfaces";
 import Icon from "./Icon";
+import Tappable from "./Tappable";
 
-export default function IconButton({ label, icon, onPress, bare = false }) {
+export default function IconButton({ label, icon, bare = false, disabled = false, ...tappable }) {
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={label}
-      onPress={onPress}
-      style={({ pressed }) => [styles.target, !bare && styles.square, pressed && surfaces.pressed]}
+      disabled={disabled}
+      style={[styles.target, !bare && styles.square, disabled && styles.disabled]}
+      {...tappable}
     >
       <Icon name={icon} color={bare ? palette.muted : palette.navy} size={22} />
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     width: TOUCH_TARGET,
   },
+  disabled: { opacity: 0.4 },
   square: {
     backgroundColor: palette.screen,
     borderColor: palette.border,

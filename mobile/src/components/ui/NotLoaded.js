@@ -1,45 +1,31 @@
-import { ActivityIndicator, StyleSheet } from "react-native";
-
-import { space } from "../../constants/metrics";
-import { palette, tones } from "../../constants/palette";
+import { tones } from "../../constants/palette";
 import { useOnline } from "../../store/connection";
-import Button from "./Button";
+import { t } from "../../utils/text";
 import Placard from "./Placard";
+import RetryButton from "./RetryButton";
+import Spinner from "./Spinner";
 
-/** Stands in for `what` until it first arrives: loading, offline or failed. */
-export default function NotLoaded({ what, error, onRetry }) {
+/** Stands in for something until it first arrives: loading, offline or failed. */
+export default function NotLoaded({ error, onRetry }) {
   if (!useOnline()) {
     return (
       <Placard
         icon="cloud-offline-outline"
         tone={tones.slate}
-        title="You are offline"
-        detail={`Connect to see ${what}.`}
+        title={t("load.offline")}
+        detail={t("load.connect")}
       />
     );
   }
-  if (!error) {
-    return (
-      <ActivityIndicator
-        aria-label={`Loading ${what}`}
-        size="large"
-        color={palette.navy}
-        style={styles.spinner}
-      />
-    );
-  }
+  if (!error) return <Spinner />;
   return (
     <Placard
       icon="alert-circle-outline"
       tone={tones.red}
-      title={`Could not load ${what}`}
-      detail={error.explanation}
+      title={t("load.failed")}
+      detail={t(error.explanation)}
     >
-      <Button small look="soft" icon="refresh" label="Try again" onPress={onRetry} />
+      <RetryButton onPress={onRetry} />
     </Placard>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { padding: space.xl },
-});

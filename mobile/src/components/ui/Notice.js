@@ -7,17 +7,22 @@ import Icon from "./Icon";
 import { useAnnouncement } from "./useAnnouncement";
 
 /** A tinted message, read out when it appears. Renders nothing without `text`. */
-export default function Notice({ text, look = "error", style, children }) {
+export default function Notice({ text, detail, look = "error", trailing, style, children }) {
   useAnnouncement(text);
   if (!text) return null;
   const { tone, icon } = NOTICE_LOOK[look];
+  const color = { color: tone.color };
   return (
     <View style={[styles.box, { backgroundColor: tone.backgroundColor }, style]}>
       <View style={styles.line}>
         <Icon name={icon} color={tone.color} />
-        <Text role="alert" style={[textStyles.secondary, styles.text, { color: tone.color }]}>
-          {text}
-        </Text>
+        <View style={styles.words}>
+          <Text role="alert" style={[textStyles.secondary, styles.text, color]}>
+            {text}
+          </Text>
+          {detail && <Text style={[textStyles.secondary, color]}>{detail}</Text>}
+        </View>
+        {trailing}
       </View>
       {children}
     </View>
@@ -27,5 +32,6 @@ export default function Notice({ text, look = "error", style, children }) {
 const styles = StyleSheet.create({
   box: { borderRadius: corners.input, gap: space.sm, padding: space.md },
   line: { flexDirection: "row", gap: space.sm },
-  text: { flex: 1, fontWeight: "600" },
+  words: { flex: 1 },
+  text: { fontWeight: "600" },
 });

@@ -4,24 +4,33 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import { textStyles } from "../../constants/textStyles";
+import { t } from "../../utils/text";
 import IconButton from "./IconButton";
 import KeyboardSafeView from "./KeyboardSafeView";
 
-/** A screen with its header. `onRefresh` gives a browser, which cannot pull, a button. */
-export default function Page({ tag, title, onBack, onRefresh, menu, aboveTabs, children }) {
+/**
+ * A screen with its header, where `action` is an IconButton's props. `onRefresh` gives a browser,
+ * which cannot pull, a button.
+ */
+export default function Page({ tag, title, onBack, onRefresh, action, menu, aboveTabs, children }) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardSafeView style={styles.page}>
       <View role="banner" style={[styles.header, { paddingTop: insets.top + space.md }]}>
-        {onBack && <IconButton label="Back" icon="arrow-back" onPress={onBack} />}
+        {onBack && <IconButton label={t("common.back")} icon="arrow-back" onPress={onBack} />}
         <View style={styles.titles}>
-          <Text style={styles.tag}>{tag}</Text>
+          {tag && (
+            <Text numberOfLines={1} style={styles.tag}>
+              {tag}
+            </Text>
+          )}
           <Text role="heading" aria-level={1} style={[textStyles.title, styles.title]}>
             {title}
           </Text>
         </View>
+        {action && <IconButton {...action} />}
         {onRefresh && Platform.OS === "web" && (
-          <IconButton label="Refresh" icon="refresh" onPress={onRefresh} />
+          <IconButton label={t("common.refresh")} icon="refresh" onPress={onRefresh} />
         )}
         {menu}
       </View>
@@ -53,6 +62,7 @@ const styles = StyleSheet.create({
     fontSize: 11,
     fontWeight: "800",
     letterSpacing: 0.6,
+    maxWidth: "100%",
     overflow: "hidden",
     paddingHorizontal: 6,
     paddingVertical: 2,

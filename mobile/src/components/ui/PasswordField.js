@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { t } from "../../utils/text";
 import IconButton from "./IconButton";
 import TextField from "./TextField";
 
@@ -16,7 +17,9 @@ export default function PasswordField({ label, isNew = false, ...field }) {
       trailing={
         <IconButton
           bare
-          label={`${shown ? "Hide" : "Show"} ${label.toLowerCase()}`}
+          label={t(shown ? "input.hidePassword" : "input.showPassword", {
+            field: label.toLowerCase(),
+          })}
           icon={shown ? "eye-off-outline" : "eye-outline"}
           onPress={() => setShown(!shown)}
         />

@@ -6,7 +6,7 @@ import Icon from "./Icon";
 export default function Pill({ label, icon, tone: { color, backgroundColor } }) {
   return (
     <View style={[styles.pill, { backgroundColor }]}>
-      <Icon name={icon} color={color} size={14} />
+      {icon && <Icon name={icon} color={color} size={14} />}
       <Text style={[styles.label, { color }]}>{label}</Text>
     </View>
   );

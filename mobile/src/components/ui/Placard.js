@@ -18,7 +18,7 @@ export default function Placard({ icon, title, detail, tone = tones.blue, childr
       <Text role="alert" style={[textStyles.title, styles.centred]}>
         {title}
       </Text>
-      <Text style={[textStyles.secondary, styles.centred]}>{detail}</Text>
+      {detail && <Text style={[textStyles.secondary, styles.centred]}>{detail}</Text>}
       {children}
     </View>
   );
@@ -26,5 +26,5 @@ export default function Placard({ icon, title, detail, tone = tones.blue, childr
 
 const styles = StyleSheet.create({
   placard: { alignItems: "center", gap: space.md, padding: space.xl },
-  centred: { textAlign: "center" },
+  centred: { maxWidth: "100%", textAlign: "center" },
 });

@@ -1,28 +1,41 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
-import { Platform, Pressable, StyleSheet, Text, View } from "react-native";
+import { Platform, StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { corners, space } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import { textStyles } from "../../constants/textStyles";
 import { hideToast } from "../../store/toast";
+import { t } from "../../utils/text";
 import Button from "./Button";
 import Icon from "./Icon";
 import KeyboardSafeView from "./KeyboardSafeView";
 import Scroller from "./Scroller";
+import Tappable from "./Tappable";
 import { useLeaveOnSuccess } from "./useLeaveOnSuccess";
 
 /**
- * A dialog screen. It cannot be left while `action.busy`. Given `success`, it closes and toasts it.
- * `notes` stay in sight above the buttons. A `tall` sheet keeps still as content arrives.
+ * A dialog screen. It cannot be left while `locked`. Given a `success` message, it closes and
+ * toasts that. `notes` stay in sight above the buttons. A `tall` sheet keeps still as it fills.
  */
-export default function Sheet({ icon, title, action, notes, success, tall, scrollRef, children }) {
+export default function Sheet({
+  icon,
+  title,
+  action,
+  notes,
+  success,
+  tall,
+  scrollRef,
+  cancelLabel = t("common.cancel"),
+  locked = Boolean(action?.busy),
+  children,
+}) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
   const close = () => navigation.goBack();
-  useLeaveOnSuccess(action.busy, success);
+  useLeaveOnSuccess(locked, success);
 
   useEffect(() => {
     // An earlier success must not seem to be this dialog's.
@@ -32,7 +45,7 @@ export default function Sheet({ icon, title, action, notes, success, tall, scrol
 
   return (
     <KeyboardSafeView style={styles.scrim}>
-      <Pressable
+      <Tappable
         aria-hidden
         tabIndex={-1}
         onPress={close}
@@ -59,13 +72,13 @@ export default function Sheet({ icon, title, action, notes, success, tall, scrol
           {notes}
           <View style={styles.buttons}>
             <Button
-              label="Cancel"
+              label={cancelLabel}
               look="quiet"
-              disabled={action.busy}
+              disabled={locked}
               onPress={close}
               style={styles.cancel}
             />
-            <Button {...action} style={styles.action} />
+            {action && <Button {...action} style={styles.action} />}
           </View>
         </View>
       </View>

@@ -1,16 +1,22 @@
 import { useOnline } from "../../store/connection";
 import { formatDateTime } from "../../utils/format";
-import Button from "./Button";
+import { t } from "../../utils/text";
+import IconButton from "./IconButton";
 import Notice from "./Notice";
 
 /** Says that what is shown comes from the cache, why, and how old it is. */
 export default function StaleNotice({ fetchedAt, error, onRetry, style }) {
-  const age = `Last updated ${formatDateTime(fetchedAt)}.`;
-  if (!useOnline()) return <Notice look="offline" style={style} text={`You are offline. ${age}`} />;
-  if (!error) return null;
+  const online = useOnline();
+  if (online && !error) return null;
   return (
-    <Notice look="warning" style={style} text={`${error.explanation.replace(/\.$/, "")}. ${age}`}>
-      <Button small look="soft" label="Try again" onPress={onRetry} />
-    </Notice>
+    <Notice
+      look={online ? "warning" : "offline"}
+      text={t(online ? error.explanation : "load.offline")}
+      detail={t("load.lastUpdated", { when: formatDateTime(fetchedAt) })}
+      trailing={
+        online && <IconButton label={t("common.tryAgain")} icon="refresh" onPress={onRetry} />
+      }
+      style={style}
+    />
   );
 }

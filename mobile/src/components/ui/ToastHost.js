@@ -7,6 +7,7 @@ import { palette, tones } from "../../constants/palette";
 import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
 import { hideToast, useToast } from "../../store/toast";
+import { t } from "../../utils/text";
 import Icon from "./Icon";
 import { useAnnouncement } from "./useAnnouncement";
 
@@ -16,7 +17,8 @@ const ABOVE_TAB_BAR = 88;
 export default function ToastHost() {
   const toast = useToast((state) => state.toast);
   const insets = useSafeAreaInsets();
-  useAnnouncement(toast?.text);
+  const text = toast && t(toast.message);
+  useAnnouncement(text);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -29,7 +31,7 @@ export default function ToastHost() {
       {toast && (
         <View style={styles.toast}>
           <Icon name="checkmark-circle" color={palette.onNavy} />
-          <Text style={[textStyles.strong, styles.text]}>{toast.text}</Text>
+          <Text style={[textStyles.strong, styles.text]}>{text}</Text>
         </View>
       )}
     </View>

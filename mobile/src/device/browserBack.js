@@ -1,0 +1,2 @@
+// A phone's Back button reaches the navigator and modals by itself.
+export const holdBrowserBack = () => () => {};

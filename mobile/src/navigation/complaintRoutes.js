@@ -1,0 +1,33 @@
+import { ROLE } from "@oag/rules";
+
+import ComplaintDetailScreen from "../screens/ComplaintDetailScreen";
+import MyComplaintsScreen from "../screens/operator/MyComplaintsScreen";
+import NewComplaintScreen from "../screens/operator/NewComplaintScreen";
+import SupervisorDashboardScreen from "../screens/supervisor/SupervisorDashboardScreen";
+import UpdateDialog from "../screens/supervisor/UpdateDialog";
+
+const pages = { ComplaintDetail: ComplaintDetailScreen };
+
+const listTab = { icon: "chatbubbles", count: (inbox) => inbox.unreadComplaints };
+
+export const complaintRoutes = {
+  [ROLE.OPERATOR]: {
+    tabs: [
+      {
+        name: "NewComplaint",
+        label: "tab.newComplaint",
+        icon: "add-circle",
+        screen: NewComplaintScreen,
+      },
+      { name: "MyComplaints", label: "tab.myComplaints", screen: MyComplaintsScreen, ...listTab },
+    ],
+    pages,
+  },
+  [ROLE.SUPERVISOR]: {
+    tabs: [
+      { name: "Dashboard", label: "tab.dashboard", screen: SupervisorDashboardScreen, ...listTab },
+    ],
+    pages,
+    dialogs: { UpdateStatus: UpdateDialog },
+  },
+};
