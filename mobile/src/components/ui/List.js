@@ -16,20 +16,16 @@ const SHOW_NEW_ROWS = { disabled: true };
 const idOf = (item) => item.id;
 
 /**
- * A list in all its states. `items` is undefined until loaded, and `empty` is a Placard's props.
- * `more` is `{error, load}` while further pages exist. A new `topKey` scrolls to the top.
- * Rows are recycled, so they must keep no state.
+ * What `useResource` gave, as a list in all its states. `empty` is a Placard's props, and a new
+ * `topKey` scrolls to the top. Rows are recycled, so they must keep no state.
  */
 export default function List({
-  items,
+  resource: { data, error, fetchedAt, pull, more },
+  items = data?.items,
   renderItem,
   keyOf = idOf,
   header,
   empty,
-  fetchedAt,
-  error,
-  pull,
-  more,
   topKey,
   ...flashList
 }) {
@@ -40,11 +36,12 @@ export default function List({
     list.current.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
   }, [topKey]);
 
-  const whenLoaded = more ? null : <Placard {...empty} />;
+  const hasMore = data?.complete === false;
+  const whenLoaded = hasMore ? null : <Placard {...empty} />;
 
   return (
     <>
-      {items && (
+      {data && (
         <StaleNotice
           fetchedAt={fetchedAt}
           error={error}
@@ -63,10 +60,10 @@ export default function List({
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<View style={header ? styles.header : styles.top}>{header}</View>}
         ListEmptyComponent={
-          items ? whenLoaded : <NotLoaded error={error} onRetry={pull.onRefresh} />
+          data ? whenLoaded : <NotLoaded error={error} onRetry={pull.onRefresh} />
         }
-        ListFooterComponent={more ? <ListEnd {...more} isStale={Boolean(error)} /> : null}
-        onEndReached={more?.load}
+        ListFooterComponent={hasMore ? <ListEnd {...more} isStale={Boolean(error)} /> : null}
+        onEndReached={hasMore ? more.load : undefined}
         onEndReachedThreshold={1}
         refreshing={pull.refreshing}
         onRefresh={pull.onRefresh}

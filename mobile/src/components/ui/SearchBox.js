@@ -2,7 +2,7 @@ import { t } from "../../utils/text";
 import IconButton from "./IconButton";
 import InputBox from "./InputBox";
 
-export default function SearchBox({ label, value, onChangeText }) {
+export default function SearchBox({ label, value, onChangeText, ...input }) {
   const clear = () => onChangeText("");
   return (
     <InputBox
@@ -20,6 +20,7 @@ export default function SearchBox({ label, value, onChangeText }) {
           <IconButton bare label={t("input.clearSearch")} icon="close-circle" onPress={clear} />
         )
       }
+      {...input}
     />
   );
 }

@@ -23,6 +23,7 @@ export default function Sheet({
   icon,
   title,
   action,
+  secondAction,
   notes,
   success,
   tall,
@@ -78,6 +79,7 @@ export default function Sheet({
               onPress={close}
               style={styles.cancel}
             />
+            {secondAction && <Button {...secondAction} style={styles.action} />}
             {action && <Button {...action} style={styles.action} />}
           </View>
         </View>
@@ -122,7 +124,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingTop: space.md,
   },
-  buttons: { flexDirection: "row", gap: space.md },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   cancel: { flexGrow: 1, flexShrink: 1 },
   action: { flexGrow: 3, flexShrink: 1 },
 });
