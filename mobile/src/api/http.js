@@ -1,4 +1,4 @@
-import { API_ERRORS, ERROR } from "@oag/rules";
+import { ERROR } from "@oag/rules";
 import { create } from "axios";
 
 import { reportCrash } from "../device/crashReports";
@@ -19,23 +19,22 @@ function addressAndSign(config) {
   return config;
 }
 
-function errorOf({ status, data, headers }) {
-  const isPortalPage = /html/i.test(headers["content-type"]);
-  if (status === 401 && !isPortalPage) {
-    return new ApiError({ code: ERROR.SESSION_EXPIRED, ...API_ERRORS.SESSION_EXPIRED }, status);
+const unexpectedAnswer = () => new ApiError({ code: LOCAL_ERROR.UNEXPECTED_ANSWER });
+
+function errorOf({ status, data, headers, config }) {
+  if (status === 401) {
+    // Without a token there is no session to expire, so a proxy is asking.
+    const isOurs = config.sentToken && !/html/i.test(headers["content-type"]);
+    return isOurs ? new ApiError({ code: ERROR.SESSION_EXPIRED }, status) : unexpectedAnswer();
   }
   if (status >= 400 && typeof data?.code === "string" && typeof data.message === "string") {
     return new ApiError(data, status);
   }
-  if (status >= 500) {
-    return new ApiError({ code: ERROR.UNAVAILABLE, ...API_ERRORS.UNAVAILABLE }, status);
-  }
-  return new ApiError({ code: LOCAL_ERROR.UNEXPECTED_ANSWER });
+  return status >= 500 ? new ApiError({ code: ERROR.UNAVAILABLE }, status) : unexpectedAnswer();
 }
 
 function onAnswer(response) {
   const { config, status } = response;
-  // A Wi-Fi portal answers 200 too, so success needs the record that the call expects.
   if (status < 300 && config.isExpected(response)) return deliver(config.sentToken, response.data);
   const error = errorOf(response);
   if (error.mayBeSaved) {

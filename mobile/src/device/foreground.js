@@ -1,9 +1,14 @@
 import { AppState } from "react-native";
 
-/** Calls `listener` each time the app comes to the front. Returns a function that stops it. */
-export function onForeground(listener) {
+const onAppState = (wanted) => (listener) => {
   const subscription = AppState.addEventListener("change", (state) => {
-    if (state === "active") listener();
+    if (state === wanted) listener();
   });
   return () => subscription.remove();
-}
+};
+
+// Each returns a function that stops the listening.
+export const onForeground = onAppState("active");
+export const onBackground = onAppState("background");
+
+export const isInBackground = () => AppState.currentState === "background";

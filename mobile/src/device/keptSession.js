@@ -30,3 +30,11 @@ export async function keepSession(session) {
 
 export const dropKeptSession = () =>
   Promise.allSettled([keychain.removeItem(SESSION_KEY), keyValue.removeItem(MARKER_KEY)]);
+
+/** Null, since a phone always keeps the session and offers no choice. */
+export const keepsByDefault = () => null;
+
+// Only a browser has other tabs.
+export async function signOutOtherTabs() {}
+
+export const watchOtherTabs = () => () => {};

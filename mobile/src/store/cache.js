@@ -1,38 +1,13 @@
-// What the server last said, for use offline. Storage may fail at any time; the app goes on.
-import { keyValue } from "../device/keyValue";
-import { withTimeout } from "../utils/withTimeout";
+// What the app knows and could learn again. It lasts as long as the session.
+import { createShelf } from "./shelf";
 
-export const CACHE = {
-  PROFILE: "oag.profile",
-  DAY: "oag.day",
-  LISTS: "oag.lists",
-  OPEN_CAMERA: "oag.openCamera",
-};
+// Raise this when a cached shape changes: older copies are then ignored.
+const VERSION = 2;
 
-const STORAGE_TIMEOUT_MS = 2000;
+const shelf = createShelf("oag.cache.", VERSION);
 
-// Each entry names its owner, so a failed wipe still shows nobody another's records.
-let owner = null;
+export const { write: remember, read: recall, remove: forget, clear: forgetAll } = shelf;
 
-export function setCacheOwner(userId) {
-  owner = userId;
-}
-
-const attempt = (operation) =>
-  withTimeout(
-    operation.catch(() => null),
-    STORAGE_TIMEOUT_MS,
-    null,
-  );
-
-export const remember = (key, value) =>
-  attempt(keyValue.setItem(key, JSON.stringify({ owner, value })));
-
-export async function recall(key) {
-  const entry = await attempt(keyValue.getItem(key).then(JSON.parse));
-  return entry?.owner === owner ? entry.value : null;
-}
-
-export const forget = (key) => attempt(keyValue.removeItem(key));
-
-export const forgetAll = () => attempt(keyValue.multiRemove(Object.values(CACHE)));
+/** Release 1.0.0 kept its cache under other keys. */
+export const forgetFirstRelease = () =>
+  ["profile", "day", "lists", "openCamera"].forEach(createShelf("oag.").remove);

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 
+import { onForeground } from "../device/foreground";
 import { watchNetwork } from "../device/network";
 
 const useConnection = create(() => ({ online: true }));
@@ -9,3 +10,12 @@ export const useOnline = () => useConnection((state) => state.online);
 export const isOnline = () => useConnection.getState().online;
 
 export const trackConnection = () => watchNetwork((online) => useConnection.setState({ online }));
+
+/** Calls `listener` on reconnecting, and on foreground with a network. Returns a way to stop. */
+export function onBackInTouch(listener) {
+  const stops = [
+    onForeground(() => isOnline() && listener()),
+    useConnection.subscribe((now, before) => now.online && !before.online && listener()),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

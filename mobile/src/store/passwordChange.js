@@ -1,18 +1,14 @@
-import { postPassword } from "../api/calls";
+import { message } from "@oag/rules";
 
-/** Returns a function that changes the password and can be called again after a failure. */
-export function createPasswordChanger() {
-  let unconfirmed = null;
-  return async ({ currentPassword, newPassword }) => {
-    try {
-      await postPassword({ currentPassword, newPassword });
-    } catch (error) {
-      if (error.mayBeSaved) unconfirmed = newPassword;
-      const currentIsWrong = error.fields?.currentPassword;
-      if (!currentIsWrong || unconfirmed !== newPassword) throw error;
-      // An earlier try whose answer was lost may have changed it. This succeeds only if it did.
-      unconfirmed = null;
-      await postPassword({ currentPassword: newPassword, newPassword });
-    }
-  };
-}
+import { postPassword } from "../api/calls/account";
+import { refreshProfile } from "./session";
+import { defineSubmission } from "./submissions";
+
+export const passwordChange = defineSubmission({
+  name: "password",
+  label: message("password.change"),
+  send: ({ currentPassword, newPassword }, key) =>
+    postPassword({ currentPassword, newPassword }, key),
+  onSaved: () => refreshProfile(),
+  success: (_record, { edited }) => message(edited ? "password.changedEarlier" : "password.changed"),
+});

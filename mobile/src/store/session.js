@@ -1,54 +1,61 @@
+import { ERROR } from "@oag/rules";
 import { create } from "zustand";
 
 import { bearerToken, setBearer } from "../api/bearer";
-import { getMe, postSignIn, postSignOut } from "../api/calls";
+import { getMe, postSignIn, postSignOut } from "../api/calls/account";
 import { recoverPhoto } from "../device/camera";
 import { setCrashUser } from "../device/crashReports";
 import { onForeground } from "../device/foreground";
-import { dropKeptSession, keepSession, readKeptSession } from "../device/keptSession";
+import {
+  dropKeptSession,
+  keepSession,
+  readKeptSession,
+  signOutOtherTabs,
+  watchOtherTabs,
+} from "../device/keptSession";
 import { withTimeout } from "../utils/withTimeout";
-import { loadCachedDay, resetAttendance } from "./attendance";
-import { CACHE, forgetAll, recall, remember, setCacheOwner } from "./cache";
-import { loadCachedLists, resetComplaintLists } from "./complaintLists";
-import { resetFilters } from "./filters";
-import { resetRemarkDrafts } from "./statusChange";
-import { hideToast } from "./toast";
+import { switchAccount } from "./account";
+import { forgetAll, forgetFirstRelease } from "./cache";
+import { defineResource } from "./reads";
+import { loadOfflineCopy, trackOfflineCopy } from "./reads/offlineCopy";
+import { resumeSubmissions, trackSubmissions } from "./submissions/settling";
+import { deleteUnsentWork, loadUnsentWork } from "./unsentWork";
 
 const KEYCHAIN_TIMEOUT_MS = 3000;
 const UNREADABLE = Symbol("unreadable");
 
 /**
  * `user` is null when signed out. It holds only `id` and `role` while no profile is at hand.
- * `notice` says why the last session ended.
+ * `error` is why the last session ended, or the last sign-in failed.
  */
-export const useSession = create(() => ({ restoring: true, user: null, notice: null }));
+export const useSession = create(() => ({ restoring: true, user: null, error: null }));
+
+const profile = defineResource({ name: "profile", fetch: () => getMe(), offline: "pinned" });
 
 // False once the keychain has been read, or someone has begun to sign in.
 let mayRestore = false;
 
 function adopt(token, userId) {
-  setBearer(token, (error) => endSession(error.message));
-  setCacheOwner(userId);
+  setBearer(token, token && endSession);
+  switchAccount(userId);
   setCrashUser(userId);
 }
 
-function endSession(notice = null) {
-  setBearer(null);
-  setCacheOwner(null);
-  setCrashUser(null);
-  useSession.setState({ restoring: false, user: null, notice });
-  resetAttendance();
-  resetComplaintLists();
-  resetFilters();
-  resetRemarkDrafts();
-  hideToast();
+/** Unsent work waits for its writer to sign in again, unless they cannot. */
+function endSession(error = null) {
+  adopt(null, null);
+  useSession.setState({ restoring: false, user: null, error });
+  const work = error?.code === ERROR.ACCOUNT_DISABLED ? deleteUnsentWork() : null;
   // Recovering a pending photo is what deletes its file.
-  return Promise.all([dropKeptSession(), forgetAll(), recoverPhoto()]);
+  return Promise.all([dropKeptSession(), forgetAll(), recoverPhoto(), work]);
 }
 
-function showProfile(user) {
-  useSession.setState({ user, notice: null });
-  remember(CACHE.PROFILE, user);
+async function beginSession({ token, userId, role }, user) {
+  adopt(token, userId);
+  await Promise.all([user ? profile.set(undefined, user) : loadOfflineCopy(), loadUnsentWork()]);
+  if (bearerToken() !== token) return;
+  useSession.setState({ restoring: false, user: profile.get() ?? { id: userId, role } });
+  resumeSubmissions();
 }
 
 // Never waits for the network.
@@ -61,38 +68,55 @@ async function restoreSession() {
   if (!mayRestore) return;
   if (kept === UNREADABLE) return useSession.setState({ restoring: false });
   mayRestore = false;
-  if (!kept) return endSession();
-
-  adopt(kept.token, kept.userId);
-  const [profile] = await Promise.all([recall(CACHE.PROFILE), loadCachedDay(), loadCachedLists()]);
-  if (bearerToken() !== kept.token) return;
-  useSession.setState({ restoring: false, user: profile ?? { id: kept.userId, role: kept.role } });
+  if (!kept) return endSession().then(loadUnsentWork);
+  if (kept.isSignedOut) {
+    setBearer(kept.token);
+    return signOutHere();
+  }
+  await beginSession(kept);
   refreshProfile();
 }
 
 /** Restores a kept session, trying again on foreground in case a locked keychain has opened. */
 export function trackSession() {
   mayRestore = true;
+  forgetFirstRelease();
   restoreSession();
-  return onForeground(() => (mayRestore ? restoreSession() : refreshProfile()));
+  const stops = [
+    onForeground(() => (mayRestore ? restoreSession() : refreshProfile())),
+    watchOtherTabs(signOutHere),
+    trackOfflineCopy(),
+    trackSubmissions(),
+  ];
+  return () => stops.forEach((stop) => stop());
 }
 
 export async function refreshProfile() {
   // A failure leaves the cached profile; the screens report the connection.
-  if (bearerToken()) await getMe().then(showProfile, () => {});
+  if (bearerToken() && (await profile.refresh())) useSession.setState({ user: profile.get() });
 }
 
-export async function signIn(credentials) {
+export const dismissSessionError = () => useSession.setState({ error: null });
+
+/** Never rejects: a refusal becomes the session's `error`. `lasting` is a browser's choice. */
+export async function signIn({ employeeCode, password, lasting }) {
   mayRestore = false;
-  useSession.setState({ notice: null });
-  const { token, role, user } = await postSignIn(credentials);
-  await withTimeout(keepSession({ token, userId: user.id, role }), KEYCHAIN_TIMEOUT_MS);
-  adopt(token, user.id);
-  showProfile(user);
+  dismissSessionError();
+  try {
+    const { token, role, user } = await postSignIn({ employeeCode, password });
+    const session = { token, userId: user.id, role };
+    await withTimeout(keepSession(session, lasting), KEYCHAIN_TIMEOUT_MS);
+    await beginSession(session, user);
+  } catch (error) {
+    useSession.setState({ error });
+    if (error.code === ERROR.ACCOUNT_DISABLED) await deleteUnsentWork();
+  }
 }
 
 /** Wipes the phone at once; telling the server is best effort, so that this works offline. */
-export function signOut() {
-  postSignOut().catch(() => {});
-  return endSession();
+function signOutHere() {
+  if (bearerToken()) postSignOut().catch(() => {});
+  return Promise.all([endSession(), deleteUnsentWork()]);
 }
+
+export const signOut = () => Promise.allSettled([signOutHere(), signOutOtherTabs()]);

@@ -1,8 +1,9 @@
-// Stands in for src/api/calls.js: the same functions, answered from memory.
+// Makes the stand-ins for src/api/calls/: the same functions, answered from memory.
 import { ApiError, LOCAL_ERROR } from "../../src/api/ApiError";
 import { bearerToken, deliver, deliverFailure } from "../../src/api/bearer";
 import { after, device } from "../fakes/device";
-import { createBackend, refusal } from "./backend";
+import { createBackend } from "./backend";
+import { refusal } from "./backend/refusals";
 
 export const TIMEOUT_MS = 15_000;
 
@@ -15,6 +16,7 @@ export const standIn = {
   /**
    * Gives each of the next calls named `call` one of `faults`:
    * `delayMs` holds its answer back, `timeOut` loses the request, `loseAnswer` loses the answer,
+   * `arriveAfterMs` fails the call and carries it out that much later,
    * and `refuse` answers with that error code and any `details`
    * (SESSION_EXPIRED is 401, WRONG_STATE 409).
    */
@@ -29,13 +31,24 @@ function takeFault(call) {
   return index < 0 ? {} : standIn.faults.splice(index, 1)[0];
 }
 
-const answering =
+function arriveLate(carryOut) {
+  try {
+    carryOut();
+  } catch (failure) {
+    // Nobody is waiting for the refusal.
+    if (!(failure instanceof ApiError)) throw failure;
+  }
+}
+
+export const answering =
   (call, handle) =>
   async (...args) => {
+    const { backend } = standIn;
     const token = bearerToken();
     const {
       timeOut,
       loseAnswer,
+      arriveAfterMs,
       refuse,
       details,
       delayMs = timeOut && TIMEOUT_MS,
@@ -43,12 +56,13 @@ const answering =
     standIn.sent.push({ call, args });
     let data, error;
     try {
-      if (timeOut || device.isConnected === false) throw noConnection();
+      if (arriveAfterMs) setTimeout(arriveLate, arriveAfterMs, () => handle(backend, token, ...args));
+      if (timeOut || arriveAfterMs || device.isConnected === false) throw noConnection();
       if (refuse) throw refusal(refuse, details);
-      data = copy(handle(standIn.backend, token, ...args));
+      data = copy(handle(backend, token, ...args));
     } catch (failure) {
       if (!(failure instanceof ApiError)) throw failure;
-      error = Object.assign(failure, { complaint: copy(failure.complaint) });
+      error = Object.assign(failure, copy({ ...failure }));
     }
     await after(delayMs);
     if (loseAnswer) error = noConnection();
@@ -56,18 +70,23 @@ const answering =
   };
 
 /** A call that passes the caller, its arguments and the token to the backend's `method`. */
-const signed = (call, method) =>
+export const signed = (call, method) =>
   answering(call, (backend, token, ...args) =>
     backend[method](backend.callerOf(token), ...args, token),
   );
 
-export const postSignIn = answering("postSignIn", (backend, _token, body) => backend.signIn(body));
-export const postSignOut = answering("postSignOut", (backend, token) => backend.signOut(token));
-export const postPassword = signed("postPassword", "changePassword");
-export const getMe = signed("getMe", "me");
-export const getToday = signed("getToday", "today");
-export const postPunch = signed("postPunch", "punch");
-export const postComplaint = signed("postComplaint", "file");
-export const getComplaints = signed("getComplaints", "list");
-export const getComplaint = signed("getComplaint", "detail");
-export const postStatus = signed("postStatus", "changeStatus");
+/**
+ * As `signed`, for a write of `kind` whose last argument is its key.
+ * `reread(backend, caller, record)` gives what it saved, as it is now.
+ */
+export const submitted = (call, method, kind, reread) =>
+  answering(call, (backend, token, ...argsAndKey) => {
+    const [args, key] = [argsAndKey.slice(0, -1), argsAndKey.at(-1)];
+    const user = backend.callerOf(token);
+    const content = JSON.stringify([kind, args]);
+    return backend.submit(
+      user,
+      { key, kind, content, reread: (record) => reread(backend, user, record) },
+      () => backend[method](user, ...args, token),
+    );
+  });

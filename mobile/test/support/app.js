@@ -6,18 +6,15 @@ import { BackHandler } from "react-native";
 
 import App from "../../App";
 import { setBearer } from "../../src/api/bearer";
-import { resetAttendance } from "../../src/store/attendance";
-import { setCacheOwner } from "../../src/store/cache";
-import { resetComplaintLists } from "../../src/store/complaintLists";
-import { resetFilters } from "../../src/store/filters";
+import { switchAccount } from "../../src/store/account";
 import { useSession } from "../../src/store/session";
-import { resetRemarkDrafts } from "../../src/store/statusChange";
-import { hideToast } from "../../src/store/toast";
 import { device, setAppState } from "../fakes/device";
 import { standIn } from "../standIns/api";
 import { geocoder } from "../standIns/resolveAddress";
 
-jest.mock("../../src/api/calls", () => require("../standIns/api"));
+jest.mock("../../src/api/calls/account", () => require("../standIns/calls/account"));
+jest.mock("../../src/api/calls/attendance", () => require("../standIns/calls/attendance"));
+jest.mock("../../src/api/calls/complaints", () => require("../standIns/calls/complaints"));
 jest.mock("../../src/device/resolveAddress", () => require("../standIns/resolveAddress"));
 
 export const PASSWORD = "correct horse 1";
@@ -89,11 +86,8 @@ export async function happen(action) {
 export function startApp() {
   rendered?.unmount();
   setBearer(null);
-  setCacheOwner(null);
+  switchAccount(null);
   useSession.setState(useSession.getInitialState());
-  [resetAttendance, resetComplaintLists, resetFilters, resetRemarkDrafts, hideToast].forEach(
-    (reset) => reset(),
-  );
   Object.assign(device, { cameraIsOpen: false, inBackground: false });
   rendered = render(<App />);
 }

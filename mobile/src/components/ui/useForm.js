@@ -1,45 +1,52 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
+
+import { useDraft } from "../../store/drafts";
+import { t } from "../../utils/text";
+
+function useValues(draft, initial) {
+  const kept = useDraft(draft, initial);
+  const [values, setValues] = useState(initial);
+  return draft ? kept : [values, (patch) => setValues((current) => ({ ...current, ...patch }))];
+}
 
 /**
- * A form's values, errors and one submit at a time. `check` returns problems by field, or null.
- * What was typed stays after any failure.
+ * A form's values and errors. `check` returns messages by field, or null. With a `draft` name the
+ * values are kept on the device. What was typed stays after any failure.
  */
-export function useForm({ initial, check, send }) {
-  const [values, setValues] = useState(initial);
-  const [problems, setProblems] = useState({});
-  const [outcome, setOutcome] = useState({});
-  // State would miss a second tap made before the next render.
-  const sending = useRef(false);
+export function useForm({ initial, check, submission, draft, inputOf = (values) => values }) {
+  const [values, setValues] = useValues(draft, initial);
+  // The fields that were wrong at the last try, and have not been edited since.
+  const [flagged, setFlagged] = useState([]);
+  const { busy, error, saved } = submission;
 
-  async function submit() {
-    if (sending.current) return;
-    const found = check(values);
-    setProblems(found ?? {});
-    setOutcome({ busy: !found });
-    if (found) return;
-    sending.current = true;
-    try {
-      await send(values);
-      setValues(initial);
-      setOutcome({ sent: true });
-    } catch (error) {
-      const fields = error.fields ?? {};
-      setProblems(fields);
-      const isBesideField = Object.keys(fields).some((name) => name in initial);
-      setOutcome({ message: isBesideField ? null : error.explanation });
-    }
-    sending.current = false;
+  function submit() {
+    const problems = check(values);
+    setFlagged(Object.keys(problems ?? {}));
+    if (!problems) return submission.submit(inputOf(values));
+    if (error || saved) submission.dismiss();
   }
 
-  const field = (name) => ({
-    value: values[name],
-    error: problems[name],
-    onChangeText(value) {
-      if (sending.current) return;
-      setValues((current) => ({ ...current, [name]: value }));
-      setProblems((current) => ({ ...current, [name]: null }));
-    },
-  });
+  function change(patch) {
+    if (busy) return;
+    setValues(patch);
+    setFlagged((names) => names.filter((name) => !(name in patch)));
+    if (error || saved) submission.dismiss();
+  }
 
-  return { field, submit, busy: false, ...outcome };
+  // Checked again, since mending one field can mend another.
+  const problems = flagged.length > 0 ? check(values) : null;
+
+  function field(name) {
+    const problem = (flagged.includes(name) && problems?.[name]) || error?.fields?.[name];
+    return {
+      value: values[name],
+      error: problem && t(problem),
+      onChangeText: (value) => change({ [name]: value }),
+    };
+  }
+
+  const isBesideField = Object.keys(error?.fields ?? {}).some((name) => name in initial);
+  const status = isBesideField ? { ...submission, error: null } : submission;
+
+  return { values, change, field, submit, busy, status };
 }

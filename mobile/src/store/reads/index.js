@@ -1,0 +1,3 @@
+export { defineRecords } from "./records";
+export { defineResource, markStale, TOPIC } from "./resource";
+export { useResource } from "./useResource";

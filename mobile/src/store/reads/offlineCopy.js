@@ -1,0 +1,58 @@
+// One stored value holds the answers and their records, so that they always agree.
+import { recall, remember } from "../cache";
+import { firstPageOf } from "./paging";
+import { continueStampsAfter, latestFirst, LOOSE_RECORDS, useReads } from "./state";
+
+const NAME = "reads";
+
+// Android cannot read back a value of over 2 MB, and a character takes up to three bytes.
+const MAX_CHARACTERS = 600_000;
+
+function copyOf({ answers, records }) {
+  const copy = { answers: {}, records: {} };
+  let room = MAX_CHARACTERS;
+
+  function addIfItFits(answerEntries, recordKeys) {
+    const recordEntries = recordKeys
+      .filter((key) => records[key] && !copy.records[key])
+      .map((key) => [key, records[key]]);
+    const size = JSON.stringify([answerEntries, recordEntries]).length;
+    if (size > room) return;
+    room -= size;
+    Object.assign(copy.answers, Object.fromEntries(answerEntries));
+    Object.assign(copy.records, Object.fromEntries(recordEntries));
+  }
+
+  function addAnswers(offline) {
+    for (const [key, whole] of latestFirst(answers)) {
+      const answer = firstPageOf(whole);
+      if (answer.offline === offline) addIfItFits([[key, answer]], answer.recordKeys);
+    }
+  }
+
+  addAnswers("pinned");
+  for (const [key] of latestFirst(records).slice(0, LOOSE_RECORDS)) addIfItFits([], [key]);
+  addAnswers(true);
+  return copy;
+}
+
+export async function loadOfflineCopy() {
+  const copy = await recall(NAME);
+  if (!copy) return;
+  for (const { stamp } of [copy.answers, copy.records].flatMap(Object.values)) {
+    continueStampsAfter(stamp);
+  }
+  useReads.setState(copy);
+}
+
+/** Stores the copy after each change, once the screen has been drawn. Returns a way to stop. */
+export function trackOfflineCopy() {
+  let timer;
+  const stopListening = useReads.subscribe((now, before) => {
+    if (now.answers === before.answers && now.records === before.records) return;
+    clearTimeout(timer);
+    // An empty state is an account that has ended, or whose copy is still to be loaded.
+    if (now !== useReads.getInitialState()) timer = setTimeout(() => remember(NAME, copyOf(now)));
+  });
+  return () => [clearTimeout(timer), stopListening()];
+}

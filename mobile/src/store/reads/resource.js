@@ -1,0 +1,130 @@
+import { ERROR } from "@oag/rules";
+
+import { isInBackground } from "../../device/foreground";
+import { isOnline, onBackInTouch } from "../connection";
+import { fetchNextPage, fetchRows, withNextPage } from "./paging";
+import { shapeOf } from "./shapes";
+import { bounded, nextStamp, useReads } from "./state";
+
+export const TOPIC = { DAYS: "days", CORRECTIONS: "corrections", COMPLAINTS: "complaints" };
+
+const { getState, setState } = useReads;
+
+// What is on screen, by key: `{count, staleOn, refresh, stop}`.
+const watched = new Map();
+
+/** Refreshes what is on screen about these topics. The rest is refreshed when it is next shown. */
+export function markStale(...topics) {
+  for (const { staleOn, refresh } of watched.values()) {
+    if (staleOn.some((topic) => topics.includes(topic))) refresh();
+  }
+}
+
+const setRequest = (key, request) =>
+  setState(({ requests }) => ({ requests: { ...requests, [key]: request } }));
+
+/** Runs `load`, and `keep`s its result unless something newer has been asked or learnt since. */
+async function runRequest(key, kind, load, keep) {
+  const request = { kind, pending: true, error: null };
+  const isLatest = () => getState().requests[key] === request;
+  const stamp = nextStamp();
+  setRequest(key, request);
+  const { data = null, error = null } = await load(isLatest).then(
+    (data) => ({ data }),
+    (error) => ({ error }),
+  );
+  if (!isLatest()) return data;
+  // What the caller may no longer read is no longer shown.
+  if (!error || error.code === ERROR.NOT_FOUND) keep(data, stamp);
+  setRequest(key, { kind, pending: false, error });
+  return data;
+}
+
+/**
+ * Declares something that is read from the server.
+ * - `fetch(params, page)` reads it, and `key(params)` tells one answer from another.
+ * - `staleOn` lists its topics; `refreshEveryMs` also refreshes it while it is on screen.
+ * - `offline` is true, false, "pinned" to outlast other answers, or a function of `params`.
+ * - `records` keeps the answer, the record `params.id`, with its other copies. With `paging` it
+ *   keeps the items, and `belongs(record, params, wasListed)` places those heard of later.
+ */
+export function defineResource(declaration) {
+  const { name, fetch, paging, refreshEveryMs } = declaration;
+  const { key: keyOf = JSON.stringify, staleOn = [], offline = true } = declaration;
+  const shape = shapeOf(declaration);
+  const keyFor = (params) => `${name} ${keyOf(params) ?? ""}`;
+
+  function keep(params, value, stamp, combine) {
+    const key = keyFor(params);
+    const state = getState();
+    const { records, ...stored } = shape.store(value, params, state.records, stamp);
+    const answer = combine?.(state.answers[key], stored) ?? {
+      ...stored,
+      resource: name,
+      stamp,
+      fetchedAt: Date.now(),
+      offline: typeof offline === "function" ? offline(params) : offline,
+    };
+    const answers = { ...state.answers, [key]: answer };
+    setState(bounded({ ...state, answers, records }, (each) => watched.has(each)));
+  }
+
+  function refresh(params) {
+    const key = keyFor(params);
+    const rows = getState().answers[key]?.recordKeys.length ?? 0;
+    const load = (isLatest) =>
+      paging ? fetchRows((page) => fetch(params, page), rows, isLatest) : fetch(params);
+    return runRequest(key, "refresh", load, (data, stamp) => keep(params, data, stamp));
+  }
+
+  async function loadMore(params) {
+    const key = keyFor(params);
+    const cursor = getState().answers[key]?.data?.nextCursor;
+    const { kind, pending, error } = getState().requests[key] ?? {};
+    // After a failed refresh the loaded rows are old, and a fresh page would hide that.
+    if (!cursor || pending || (kind === "refresh" && error)) return;
+    const load = () => fetchNextPage((page) => fetch(params, page), cursor);
+    await runRequest(key, "more", load, (page, stamp) =>
+      keep(params, page, stamp, page && withNextPage),
+    );
+  }
+
+  function startWatching(params) {
+    const update = () => isOnline() && refresh(params);
+    const timer = refreshEveryMs && setInterval(() => isInBackground() || update(), refreshEveryMs);
+    const stopListening = onBackInTouch(update);
+    const stop = () => [clearInterval(timer), stopListening()];
+    return { count: 0, staleOn, refresh: update, stop };
+  }
+
+  /** Keeps the answer fresh until the returned function is called. */
+  function watch(params) {
+    const key = keyFor(params);
+    const isUnderWay = watched.has(key) && getState().requests[key]?.pending;
+    const watcher = watched.get(key) ?? startWatching(params);
+    watched.set(key, watcher);
+    watcher.count += 1;
+    if (!isUnderWay) watcher.refresh();
+    return () => {
+      if (--watcher.count > 0) return;
+      watcher.stop();
+      watched.delete(key);
+    };
+  }
+
+  return {
+    /** Resolves to what the server said, or to null. */
+    refresh,
+    /** Takes a write's answer, which is newer than any request under way. */
+    set(params, data) {
+      setRequest(keyFor(params), { kind: "refresh", pending: false, error: null });
+      keep(params, data, nextStamp());
+    },
+    get: (params) => shape.view(getState().answers[keyFor(params)], params, getState().records),
+    loadMore,
+    watch,
+    keyFor,
+    view: shape.view,
+    hasRecords: Boolean(declaration.records),
+  };
+}

@@ -1,0 +1,3 @@
+export { PHASE } from "./state";
+export { defineSubmission } from "./submission";
+export { useLeftSubmissions, useSubmission } from "./useSubmission";
