@@ -8,10 +8,12 @@ import { COLUMN_WIDTH } from "./src/constants/metrics";
 import { palette } from "./src/constants/palette";
 import RoleRouter from "./src/navigation/RoleRouter";
 import { trackConnection } from "./src/store/connection";
+import { trackLanguage } from "./src/store/language";
 import { signOut, trackSession } from "./src/store/session";
 
 export default function App() {
   useEffect(() => trackConnection(), []);
+  useEffect(() => trackLanguage(), []);
   useEffect(() => trackSession(), []);
 
   return (

@@ -1,9 +1,9 @@
-import { fieldProblems, PASSWORD_RULE, passwordChangeProblems } from "@oag/rules";
-import { useRef, useState } from "react";
+import { fieldProblems, message, PASSWORD_RULE, passwordChangeProblems } from "@oag/rules";
+import { useRef } from "react";
 import { View } from "react-native";
 
+import SubmissionStatus from "../components/submissions/SubmissionStatus";
 import Button from "../components/ui/Button";
-import Notice from "../components/ui/Notice";
 import OfflineNotice from "../components/ui/OfflineNotice";
 import Page from "../components/ui/Page";
 import PasswordField from "../components/ui/PasswordField";
@@ -12,52 +12,62 @@ import { useForm } from "../components/ui/useForm";
 import { useLeaveOnSuccess } from "../components/ui/useLeaveOnSuccess";
 import { surfaces } from "../constants/surfaces";
 import { useOnline } from "../store/connection";
-import { createPasswordChanger } from "../store/passwordChange";
+import { passwordChange } from "../store/passwordChange";
+import { PHASE, useSubmission } from "../store/submissions";
+import { t } from "../utils/text";
 
 const EMPTY = { currentPassword: "", newPassword: "", confirmation: "" };
 
 const check = (values) =>
   fieldProblems({
     ...passwordChangeProblems(values),
-    confirmation: values.confirmation === values.newPassword ? null : "Passwords do not match",
+    confirmation: values.confirmation === values.newPassword ? null : message("password.mismatch"),
   });
 
 export default function ChangePasswordScreen({ navigation }) {
   const online = useOnline();
-  const [send] = useState(createPasswordChanger);
-  const form = useForm({ initial: EMPTY, check, send });
+  const submission = useSubmission(passwordChange);
+  const form = useForm({ initial: EMPTY, check, submission });
   const newPassword = useRef(null);
   const confirmation = useRef(null);
-  useLeaveOnSuccess(form.busy, form.sent && "Password changed");
+  useLeaveOnSuccess(submission.phase === PHASE.SENDING, submission.saved);
 
   return (
-    <Page tag="Account" title="Change Password" onBack={() => navigation.goBack()}>
+    <Page tag={t("account.tag")} title={t("password.change")} onBack={() => navigation.goBack()}>
       <Scroller>
-        <OfflineNotice action="change your password" />
+        <OfflineNotice />
         <View style={surfaces.card}>
           <PasswordField
-            label="Current password"
+            label={t("password.current")}
             nextRef={newPassword}
             {...form.field("currentPassword")}
           />
           <PasswordField
             ref={newPassword}
             isNew
-            label="New password"
-            hint={PASSWORD_RULE}
+            label={t("password.new")}
+            hint={t(PASSWORD_RULE)}
             nextRef={confirmation}
             {...form.field("newPassword")}
           />
           <PasswordField
             ref={confirmation}
             isNew
-            label="Confirm new password"
+            label={t("password.confirm")}
             enterKeyHint="done"
             onSubmitEditing={online ? form.submit : undefined}
             {...form.field("confirmation")}
           />
-          <Notice text={form.message} />
-          <Button label="Save" busy={form.busy} disabled={!online} onPress={form.submit} />
+          <SubmissionStatus
+            submission={form.status}
+            detail={submission.phase === PHASE.UNKNOWN && t("password.mayHaveChanged")}
+          />
+          <Button
+            label={t("common.save")}
+            busy={form.busy}
+            disabled={!online}
+            onPress={form.submit}
+          />
         </View>
       </Scroller>
     </Page>

@@ -1,28 +1,27 @@
-import { signInProblems } from "@oag/rules";
 import { useRef } from "react";
 import { Keyboard, StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useSignInForm } from "../components/account/useSignInForm";
+import SubmissionStatus from "../components/submissions/SubmissionStatus";
 import Button from "../components/ui/Button";
+import Checkbox from "../components/ui/Checkbox";
 import Icon from "../components/ui/Icon";
 import KeyboardSafeView from "../components/ui/KeyboardSafeView";
+import LanguageChooser from "../components/ui/LanguageChooser";
 import Notice from "../components/ui/Notice";
 import PasswordField from "../components/ui/PasswordField";
 import Scroller from "../components/ui/Scroller";
 import TextField from "../components/ui/TextField";
-import { useForm } from "../components/ui/useForm";
 import { space } from "../constants/metrics";
 import { palette } from "../constants/palette";
 import { surfaces } from "../constants/surfaces";
 import { textStyles } from "../constants/textStyles";
-import { signIn, useSession } from "../store/session";
-
-const EMPTY = { employeeCode: "", password: "" };
+import { t } from "../utils/text";
 
 export default function SignInScreen() {
   const insets = useSafeAreaInsets();
-  const notice = useSession((state) => state.notice);
-  const form = useForm({ initial: EMPTY, check: signInProblems, send: signIn });
+  const form = useSignInForm();
   const scroller = useRef(null);
   const password = useRef(null);
 
@@ -47,18 +46,15 @@ export default function SignInScreen() {
             <Icon name="location" color={palette.navy} size={38} />
           </View>
           <Text role="heading" aria-level={1} style={styles.title}>
-            Operator Attendance
+            {t("signIn.appName")}
           </Text>
-          <Text style={styles.subtitle}>Attendance and workplace complaints</Text>
+          <Text style={styles.subtitle}>{t("signIn.tagline")}</Text>
         </View>
 
         <View style={surfaces.card}>
-          <View>
-            <Text style={textStyles.title}>Welcome</Text>
-            <Text style={textStyles.secondary}>Sign in with your work account</Text>
-          </View>
+          <LanguageChooser />
           <TextField
-            label="Employee ID"
+            label={t("signIn.employeeCode")}
             icon="id-card-outline"
             autoCapitalize="none"
             autoCorrect={false}
@@ -68,16 +64,23 @@ export default function SignInScreen() {
           />
           <PasswordField
             ref={password}
-            label="Password"
+            label={t("signIn.password")}
             enterKeyHint="go"
             onSubmitEditing={form.submit}
             {...form.field("password")}
           />
-          <Notice text={form.message ?? notice} />
-          <Button label="Sign in" busy={form.busy} onPress={form.submit} />
-          <Text style={[textStyles.caption, styles.centred]}>
-            Forgotten your password? Your administrator can reset it.
-          </Text>
+          {form.values.lasting !== null && (
+            <Checkbox
+              label={t("signIn.keep")}
+              hint={t("signIn.keepHint")}
+              checked={form.values.lasting}
+              onChange={(lasting) => form.change({ lasting })}
+            />
+          )}
+          <SubmissionStatus submission={form.status} />
+          {form.status.slow && <Notice look="warning" text={t("signIn.slow")} />}
+          <Button label={t("signIn.submit")} busy={form.busy} onPress={form.submit} />
+          <Text style={[textStyles.caption, styles.centred]}>{t("signIn.forgotten")}</Text>
         </View>
       </Scroller>
     </KeyboardSafeView>

@@ -10,5 +10,6 @@ export const passwordChange = defineSubmission({
   send: ({ currentPassword, newPassword }, key) =>
     postPassword({ currentPassword, newPassword }, key),
   onSaved: () => refreshProfile(),
-  success: (_record, { edited }) => message(edited ? "password.changedEarlier" : "password.changed"),
+  success: (_record, { edited }) =>
+    message(edited ? "password.changedEarlier" : "password.changed"),
 });

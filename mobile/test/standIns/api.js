@@ -56,7 +56,8 @@ export const answering =
     standIn.sent.push({ call, args });
     let data, error;
     try {
-      if (arriveAfterMs) setTimeout(arriveLate, arriveAfterMs, () => handle(backend, token, ...args));
+      if (arriveAfterMs)
+        setTimeout(arriveLate, arriveAfterMs, () => handle(backend, token, ...args));
       if (timeOut || arriveAfterMs || device.isConnected === false) throw noConnection();
       if (refuse) throw refusal(refuse, details);
       data = copy(handle(backend, token, ...args));

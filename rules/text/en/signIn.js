@@ -1,8 +1,6 @@
 export default {
   "signIn.appName": "Operator Attendance",
   "signIn.tagline": "Attendance and workplace complaints",
-  "signIn.welcome": "Welcome",
-  "signIn.prompt": "Sign in with your work account",
   "signIn.employeeCode": "Employee ID",
   "signIn.password": "Password",
   "signIn.keep": "Keep me signed in",
@@ -13,7 +11,8 @@ export default {
 
   "account.tag": "Account",
   "account.menu": "Menu",
-  "account.unsentWork": "Something is not sent, or not confirmed. Signing out deletes it from this phone.",
+  "account.unsentWork":
+    "Something is not sent, or not confirmed. Signing out deletes it from this phone.",
   "account.signOutAnyway": "Sign out anyway",
 
   "password.change": "Change Password",
@@ -26,7 +25,8 @@ export default {
   "password.mayHaveChanged": "Your password may have changed. Remember both until the app knows.",
   "password.temporary": "Choose your own password",
 
-  "submission.slow": "The server is slow to answer. You can leave: the app will tell you the result.",
+  "submission.slow":
+    "The server is slow to answer. You can leave: the app will tell you the result.",
   "submission.unknown": "Not known yet if this was saved. The app is finding out.",
   "submission.notSent": "Not sent. Try again.",
   "submission.earlierSaved": "An earlier try got through. Later changes may be missing from it.",

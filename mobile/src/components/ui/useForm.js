@@ -26,10 +26,15 @@ export function useForm({ initial, check, submission, draft, inputOf = (values) 
     if (error || saved) submission.dismiss();
   }
 
-  function change(patch) {
-    if (busy) return;
+  /** Sets values that the person did not type, so the last outcome stays. */
+  function reset(patch) {
     setValues(patch);
     setFlagged((names) => names.filter((name) => !(name in patch)));
+  }
+
+  function change(patch) {
+    if (busy) return;
+    reset(patch);
     if (error || saved) submission.dismiss();
   }
 
@@ -48,5 +53,5 @@ export function useForm({ initial, check, submission, draft, inputOf = (values) 
   const isBesideField = Object.keys(error?.fields ?? {}).some((name) => name in initial);
   const status = isBesideField ? { ...submission, error: null } : submission;
 
-  return { values, change, field, submit, busy, status };
+  return { values, change, reset, field, submit, busy, status };
 }

@@ -42,7 +42,9 @@ const recordList = ({ records: kind, belongs = (_record, _params, wasListed) => 
     const isShown = (key) => {
       const { record, stamp: learnt } = records[key] ?? {};
       if (!record || learnt <= stamp) return Boolean(record);
-      return (listed.has(key) || isInLoadedPart(record)) && belongs(record, params, listed.has(key));
+      return (
+        (listed.has(key) || isInLoadedPart(record)) && belongs(record, params, listed.has(key))
+      );
     };
     const keys = [...new Set([...recordKeys, ...kind.learntAfter(records, stamp)])];
     const items = keys.filter(isShown).map((key) => records[key].record);

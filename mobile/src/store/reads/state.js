@@ -18,7 +18,8 @@ export function continueStampsAfter(stamp) {
 }
 
 /** The entries of `answers` or `records`, the most recently learnt first. */
-export const latestFirst = (byKey) => Object.entries(byKey).sort(([, a], [, b]) => b.stamp - a.stamp);
+export const latestFirst = (byKey) =>
+  Object.entries(byKey).sort(([, a], [, b]) => b.stamp - a.stamp);
 
 const ANSWERS_PER_RESOURCE = 24;
 

@@ -1,3 +1,3 @@
 export { PHASE } from "./state";
-export { defineSubmission } from "./submission";
+export { defineSubmission, SLOW_AFTER_MS } from "./submission";
 export { useLeftSubmissions, useSubmission } from "./useSubmission";

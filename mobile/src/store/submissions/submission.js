@@ -6,7 +6,7 @@ import { isOnline } from "../connection";
 import { declarations, finishAsSaved, keepLooking, labelOf, settle } from "./settling";
 import { isBusy, keepReceipt, outcomeOf, PHASE, receipts, setOutcome } from "./state";
 
-const SLOW_AFTER_MS = 4000;
+export const SLOW_AFTER_MS = 4000;
 
 // No secret, and unique for one person is enough. Keys in time order are quicker to index.
 const newKey = () => `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;

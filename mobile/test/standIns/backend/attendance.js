@@ -1,5 +1,12 @@
 import {
-  DAY_STATE, dayOf, ERROR, PUNCH, punchProblems, punchRefusal, ROLE, shiftDay,
+  DAY_STATE,
+  dayOf,
+  ERROR,
+  PUNCH,
+  punchProblems,
+  punchRefusal,
+  ROLE,
+  shiftDay,
 } from "@oag/rules";
 import { parseISO } from "date-fns/parseISO";
 
@@ -46,6 +53,5 @@ export function attendancePart({ newId, now }) {
       days.set(day.id, { ...days.get(day.id), state: PUNCH[kind].to, [kind]: punch });
       return today(user);
     },
-
   };
 }

@@ -1,5 +1,15 @@
 import {
-  complaintProblems, dayOf, ERROR, isResolved, matchesFilter, PAGE_SIZE_DEFAULT, rangeProblem, ROLE, STATUS, statusChangeProblems, statusChangeRefusal,
+  complaintProblems,
+  dayOf,
+  ERROR,
+  isResolved,
+  matchesFilter,
+  PAGE_SIZE_DEFAULT,
+  rangeProblem,
+  ROLE,
+  STATUS,
+  statusChangeProblems,
+  statusChangeRefusal,
 } from "@oag/rules";
 
 import { check, refusal, requireRole } from "./refusals";
