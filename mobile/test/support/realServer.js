@@ -31,7 +31,9 @@ export async function startRealServer(staff) {
   const [firstOutput] = await once(child.stdout, "data");
   return {
     url: /http:\S+/.exec(firstOutput)[0],
+    oag,
     passwordOf: (code) => passwords[code],
+    person: (employeeCode) => ({ employeeCode, password: passwords[employeeCode] }),
     closeDay: (site) => oag("day", "close", "--site", site),
     disable: (code) => oag("user", "disable", code),
     async stop() {
