@@ -1,4 +1,5 @@
 // An account is a person's row. Their site and the rest of their posting depend on the date.
+import { among } from "../db/among.js";
 import { prepare, prepareOne } from "../db/executor.js";
 import { foldedKey, matchKey } from "../matchKeys.js";
 
@@ -24,6 +25,10 @@ export const selectAccounts = (db) =>
     .select(["sites.name as site", "timeZone", "closingTime"]);
 
 const accountById = prepareOne((db, $) => selectAccounts(db).where("users.id", "=", $.id));
+const accountsById = prepare((db, $) => selectAccounts(db).where(among(db, "users.id", $.ids)));
+const accountsBySupervisor = prepare((db, $) =>
+  selectAccounts(db).where("supervisorId", "=", $.supervisorId),
+);
 const accountsByFoldedKey = prepare((db, $) =>
   selectAccounts(db).select(["codeKey", "passwordHash"]).where("foldedKey", "=", $.foldedKey),
 );
@@ -35,6 +40,15 @@ const updatePassword = prepare((db, $) =>
 );
 
 export const readAccount = (executor, id) => accountById(executor, { id });
+
+export const readAccounts = (executor, ids) => accountsById(executor, { ids: JSON.stringify(ids) });
+
+/** All whose supervisor this is now, whatever their role or state, in no order. */
+export const readTeamAccounts = (executor, supervisorId) =>
+  accountsBySupervisor(executor, { supervisorId });
+
+/** Everyone, by employee ID. */
+export const listAccounts = prepare((db) => selectAccounts(db).orderBy("codeKey"));
 
 /** Of the accounts that share the code's folded key, the one that is meant: exact, then plain. */
 export function chooseAccount(alike, employeeCode) {

@@ -1,8 +1,8 @@
 // What held for a person on each date of a range, read with one query.
-import { inBatches } from "../db/batches.js";
+import { among } from "../db/among.js";
 import { prepare } from "../db/executor.js";
 import { SITE_SETTINGS } from "../sites/sites.js";
-import { holds, POSTING_FIELDS } from "./stretches.js";
+import { ALWAYS, holds, POSTING_FIELDS } from "./stretches.js";
 
 const selectRows = (db, { from, to }) =>
   db
@@ -22,6 +22,7 @@ const selectRows = (db, { from, to }) =>
     .where("postings.from", "<=", to);
 
 const rowsOfPerson = prepare((db, $) => selectRows(db, $).where("users.id", "=", $.userId));
+const rowsOfPeople = prepare((db, $) => selectRows(db, $).where(among(db, "users.id", $.ids)));
 const rowsOfTeam = prepare((db, $) => selectRows(db, $).where("supervisorId", "=", $.supervisorId));
 
 const toSite = (row) => ({
@@ -95,9 +96,20 @@ export async function readTeamTimelines(executor, supervisorId, { from, to }) {
 }
 
 /** The timelines of these people, by id. */
-export async function readTimelines(executor, userIds, range) {
-  const queryFor = (batch) => selectRows(executor, range).where("users.id", "in", batch);
-  return toTimelines(await inBatches(userIds, queryFor), range);
+export async function readTimelines(executor, userIds, { from, to }) {
+  const rows = await rowsOfPeople(executor, { ids: JSON.stringify(userIds), from, to });
+  return toTimelines(rows, { from, to });
+}
+
+/** The timeline of someone who may not be saved yet. */
+export function timelineOf({ stretches, spells, createdOn }, sitesById) {
+  const timeline = new Timeline({ from: stretches[0].from, to: ALWAYS.to }, createdOn);
+  for (const stretch of stretches) {
+    for (const { from: joined, to: left } of spells.length > 0 ? spells : [{}]) {
+      timeline.include({ ...stretch, joined, left }, sitesById.get(stretch.siteId));
+    }
+  }
+  return timeline;
 }
 
 /** The ids of those posted at a site on some date of the range, employed or not. */
