@@ -1,3 +1,4 @@
+import { dayProblem } from "./calendar.js";
 import { fieldProblems, flagProblem, textProblem } from "./fields.js";
 import { message } from "./text/say.js";
 
@@ -42,10 +43,11 @@ function photoProblem(photo) {
 }
 
 /** Everything but decoding the photo, which only the server can do. */
-export function punchProblems({ lat, lng, accuracyM, address, photo, mocked }) {
+export function punchProblems({ date, lat, lng, accuracyM, address, photo, mocked }) {
   // Receivers without a fix report 0, 0.
   const noFix = lat === 0 && lng === 0 ? message("punch.noLocation") : null;
   return fieldProblems({
+    date: date === undefined ? null : dayProblem(date),
     lat: isWithin(lat, 90) ? noFix : message("punch.badLatitude"),
     lng: isWithin(lng, 180) ? noFix : message("punch.badLongitude"),
     accuracyM: Number.isFinite(accuracyM) && accuracyM >= 0 ? null : message("punch.badAccuracy"),

@@ -1,116 +1,156 @@
-// Which day is a person's current one, and how it reads. A "record" is a row of attendanceDays.
-import { sql } from "kysely";
-import { DAY_MS, DAY_STATE, shiftDay } from "#rules";
-import { prepare, prepareOne } from "../db/executor.js";
-import { isoOrNull } from "../time.js";
-import { startOfWorkday, workdayAt } from "./workday.js";
+// How a person's dates read, and which is the current one. A "person" here is `{userId, timeline,
+// records, earlyClosings}`, where `records` maps dates to what records.js gives.
+import { DAY_STATE, daysIn, HOUR_MS } from "#rules";
+import { EVERYONE } from "./earlyClosings.js";
+import { closedAtOf, stateOf } from "./records.js";
+import {
+  calendarDateAt,
+  dayAfter,
+  dayBefore,
+  LEAD_MS,
+  scheduledClosing,
+  scheduleOn,
+  siteDateAt,
+  utcDayNear,
+} from "./schedule.js";
 
-// No site's workday is further ahead than this. A record beyond it comes from a wrong clock.
-const ZONE_LEAD_MS = 2 * DAY_MS;
+const CURRENT_AFTER_SHIFT_MS = HOUR_MS;
+const CURRENT_AFTER_FINISH_MS = 4 * HOUR_MS;
 
-const latestRecords = prepare((db, $) =>
-  db
-    .selectFrom("attendanceDays")
-    .selectAll()
-    .where("userId", "=", $.userId)
-    .where("date", "<=", $.lastDate)
-    .orderBy("date", "desc")
-    .limit(sql.lit(2)),
-);
+/** The dates whose records can bear on the current day, in any zone. */
+export const recentRange = (now) => ({ from: utcDayNear(now, -3), to: utcDayNear(now, 2) });
 
-const unfinishedRecord = prepareOne((db, $) =>
-  db
-    .selectFrom("attendanceDays")
-    .select("date")
-    .where("userId", "=", $.userId)
-    .where("date", ">=", $.firstDate)
-    .where("date", "<=", $.lastDate)
-    .where("closesAt", ">", $.now)
-    .where("closedAt", "is", null)
-    .where("checkOutAt", "is", null),
-);
-
-const utcDay = (instant) => isoOrNull(instant).slice(0, 10);
-
-/** Dates before this one have closed at every site. */
-export const earliestOpenDate = (now) => utcDay(now - ZONE_LEAD_MS);
-const latestOpenDate = (now) => utcDay(now + ZONE_LEAD_MS);
-
-/** The clock decides as well as the closing job, so that a late job changes no answer. */
-const closedAtOf = (record, now) =>
-  record.closedAt ?? (now >= record.closesAt ? record.closesAt : null);
-
-export function stateOf(record, now) {
-  if (closedAtOf(record, now) !== null) return DAY_STATE.CLOSED;
-  if (record.checkInAt === null) return DAY_STATE.NOT_STARTED;
-  return record.checkOutAt === null ? DAY_STATE.IN_PROGRESS : DAY_STATE.COMPLETED;
-}
-
-const blankRecord = (account, workday) => ({
-  userId: account.id,
-  date: workday.date,
-  siteId: account.siteId,
-  timeZone: account.timeZone,
-  closesAt: workday.closesAt,
-  closedAt: account.closedEarlyOn === workday.date ? account.closedEarlyAt : null,
-  checkInAt: null,
-  checkOutAt: null,
-});
-
-/**
- * The person's current record (a blank one if they have not checked in) with `missedCheckOut` and
- * `nextDayAt`. After a change of site or hours, a recorded day stays current until it has closed
- * and the site has reached a later date: nobody is stranded, and nobody gets one date twice.
- */
-export async function findCurrentDay(executor, account, now) {
-  const workday = workdayAt(account, now);
-  const lastDate = latestOpenDate(now);
-  const records = await latestRecords(executor, { userId: account.id, lastDate });
-  const [latest] = records;
-  const stillCurrent = latest && (now < latest.closesAt || latest.date >= workday.date);
-  const record = stillCurrent ? latest : blankRecord(account, workday);
-
-  const previous = records[stillCurrent ? 1 : 0];
-  const missed = previous?.checkOutAt === null && previous.date === shiftDay(record.date, -1);
-  const nextDateAt =
-    record.date === workday.date
-      ? workday.nextDayAt
-      : startOfWorkday(account, shiftDay(record.date, 1));
+/** The dates that a timeline must cover, to tell the current day and the days of `range`. */
+export function rangeAround(now, range) {
+  const [from, to] = [utcDayNear(now, -4), utcDayNear(now, 6)];
+  if (!range) return { from, to };
   return {
-    ...record,
-    missedCheckOut: missed ? previous.date : null,
-    nextDayAt: Math.max(record.closesAt, nextDateAt),
+    from: range.from < from ? range.from : from,
+    to: range.to < to ? to : dayAfter(range.to),
   };
 }
 
-export async function isCheckedIn(executor, userId) {
-  const now = Date.now();
-  const dates = { firstDate: earliestOpenDate(now), lastDate: latestOpenDate(now) };
-  return Boolean(await unfinishedRecord(executor, { userId, now, ...dates }));
+function blankRecord({ userId, timeline, earlyClosings }, date) {
+  const { site, shift } = timeline.postingOn(date);
+  const closing = earlyClosings.find(
+    (each) => each.date === date && each.siteId === site.id && (each.userId !== EVERYONE || !shift),
+  );
+  return {
+    userId,
+    date,
+    siteId: site.id,
+    timeZone: site.timeZone,
+    closesAt: scheduledClosing(timeline, date),
+    closedAt: closing?.at ?? null,
+    checkIn: null,
+    checkOut: null,
+  };
 }
 
-const toPunch = (record, kind) =>
-  record[`${kind}At`] === null
-    ? null
-    : {
-        at: isoOrNull(record[`${kind}At`]),
-        lat: record[`${kind}Lat`],
-        lng: record[`${kind}Lng`],
-        accuracyM: record[`${kind}AccuracyM`],
-        address: record[`${kind}Address`],
-        mocked: record[`${kind}Mocked`] === 1,
-        photoRef: record[`${kind}PhotoId`],
-      };
+const recordOn = (person, date) => person.records.get(date) ?? blankRecord(person, date);
 
-export const toAttendanceDay = (day, now) => ({
-  id: `${day.userId}_${day.date}`,
-  userId: day.userId,
-  date: day.date,
-  state: stateOf(day, now),
-  checkIn: toPunch(day, "checkIn"),
-  checkOut: toPunch(day, "checkOut"),
-  closedAt: isoOrNull(closedAtOf(day, now)),
-  closesAt: isoOrNull(day.closesAt),
-  nextDayAt: isoOrNull(day.nextDayAt),
-  missedCheckOut: day.missedCheckOut,
-});
+/** The date's record, blank if nobody checked in, with its `posting` and how it reads `now`. */
+export function dayOn(person, date, now) {
+  const record = recordOn(person, date);
+  const posting = person.timeline.postingOn(date);
+  return {
+    userId: record.userId,
+    date,
+    posting,
+    siteId: record.siteId,
+    // A backdated change of site recounts the day on that site's clock.
+    timeZone: record.siteId === posting.site.id ? record.timeZone : posting.site.timeZone,
+    state: stateOf(record, now),
+    recorded: record.checkIn !== null,
+    checkIn: record.checkIn,
+    checkOut: record.checkOut,
+    closesAt: record.closesAt,
+    closedAt: closedAtOf(record, now),
+  };
+}
+
+// A check-in that is still to come was stamped by a clock that ran ahead, and must not hold anyone.
+function latestRecord({ records }, now, matches = () => true) {
+  let latest;
+  for (const record of records.values()) {
+    if (record.checkIn.at > now || record.date < latest?.date) continue;
+    if (matches(record)) latest = record;
+  }
+  return latest;
+}
+
+function dateByShift(timeline, calendarDate, now) {
+  let nearest;
+  let justEnded;
+  for (const date of [dayBefore(calendarDate), calendarDate, dayAfter(calendarDate)]) {
+    const { shift } = scheduleOn(timeline, date);
+    if (!shift || now < shift.start - LEAD_MS) continue;
+    const distance = Math.abs(now - shift.start);
+    if (now >= shift.end) {
+      if (now < shift.end + CURRENT_AFTER_SHIFT_MS) justEnded = date;
+    } else if (!nearest || distance <= nearest.distance) {
+      nearest = { date, distance };
+    }
+  }
+  return nearest?.date ?? justEnded;
+}
+
+/** A day begun under the site's earlier hours stays current until its own closing. */
+function dateWithoutShift({ timeline }, latest, now) {
+  const outlasts = now < latest?.closesAt && !timeline.postingOn(latest.date).shift;
+  return outlasts ? latest.date : siteDateAt(timeline, now);
+}
+
+/** When the day was checked out, and when it was closed early, if it was. */
+const finishesOf = ({ checkOut, closedAt, closesAt }) =>
+  [checkOut?.at, closedAt < closesAt && closedAt].filter(Boolean);
+
+function dateJustFinished(person, calendarDate, now) {
+  const yesterday = dayBefore(calendarDate);
+  const isRecent = (at) => at <= now && now < at + CURRENT_AFTER_FINISH_MS;
+  return [calendarDate, yesterday, dayBefore(yesterday)].find((date) =>
+    finishesOf(recordOn(person, date)).some(isRecent),
+  );
+}
+
+function dateByClock(person, latest, now) {
+  const { timeline } = person;
+  const calendarDate = calendarDateAt(timeline, now);
+  const byShift = dateByShift(timeline, calendarDate, now);
+  if (byShift) return byShift;
+  if (!timeline.postingOn(calendarDate).shift) return dateWithoutShift(person, latest, now);
+  return dateJustFinished(person, calendarDate, now) ?? calendarDate;
+}
+
+/** The date that takes the person's punches. docs/workday.md gives the rules in words. */
+export function currentDateAt(person, now) {
+  const open = latestRecord(person, now, (each) => stateOf(each, now) === DAY_STATE.IN_PROGRESS);
+  if (open) return open.date;
+  const latest = latestRecord(person, now);
+  const date = dateByClock(person, latest, now);
+  return latest?.date > date ? latest.date : date;
+}
+
+/** Every instant at which a rule of `currentDateAt` begins or ceases to name this date. */
+function turningPointsOf(person, date) {
+  const { midnight, workday, shift } = scheduleOn(person.timeline, date);
+  const next = scheduleOn(person.timeline, dayAfter(date)).shift;
+  const record = recordOn(person, date);
+  const finishes = finishesOf(record);
+  return [
+    ...[midnight, workday.startsAt, record.closesAt, record.checkIn?.at],
+    ...[...finishes, ...finishes.map((at) => at + CURRENT_AFTER_FINISH_MS)],
+    ...(shift ? [shift.start - LEAD_MS, shift.end, shift.end + CURRENT_AFTER_SHIFT_MS] : []),
+    shift && next && (shift.start + next.start) / 2,
+  ];
+}
+
+/** When the clock alone will have made another date the current one; `now` if one is already. */
+export function nextChangeAt(person, current, now) {
+  if (currentDateAt(person, now) !== current) return now;
+  return daysIn({ from: utcDayNear(now, -3), to: utcDayNear(now, 4) })
+    .flatMap((date) => turningPointsOf(person, date))
+    .filter((instant) => instant > now)
+    .sort((first, second) => first - second)
+    .find((instant) => currentDateAt(person, instant) !== current);
+}

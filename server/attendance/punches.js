@@ -1,64 +1,79 @@
-import { ERROR, punchRefusal } from "#rules";
-import { writeAs } from "../auth/writeAs.js";
-import { columns, prepare } from "../db/executor.js";
-import { newId } from "../db/ids.js";
+import { createHash } from "node:crypto";
+import { DAY_MS, DAY_STATE, ERROR, message, monthOf, placeOf, punchRefusal } from "#rules";
+import { reopenAfterPunch } from "../corrections/changes.js";
 import { ApiError } from "../errors.js";
-import { findCurrentDay, stateOf, toAttendanceDay } from "./days.js";
+import { savePhoto } from "../photos/store.js";
+import { isMonthLocked } from "../sites/lockedMonths.js";
+import { boundaryOf } from "../sites/sites.js";
+import { defineSubmission } from "../submissions/receipts.js";
+import { dayOn } from "./days.js";
+import { insertDay, insertPunch } from "./records.js";
+import { findMissedCheckOut, readAttendanceDay, readPerson, toAttendanceDay } from "./today.js";
 
-const PUNCH_PARTS = ["At", "Lat", "Lng", "AccuracyM", "Address", "Mocked", "PhotoId"];
-const punchColumns = (kind) => PUNCH_PARTS.map((part) => kind + part);
-
-const insertPhoto = prepare((db) =>
-  db.insertInto("photos").values(columns("id", "userId", "createdAt", "jpeg")),
+const submitPunch = defineSubmission("punch", (executor, caller, dayId) =>
+  readAttendanceDay(executor, caller.id, dayId.split("_").at(-1)),
 );
 
-const SAVE_PUNCH = {
-  checkIn: prepare((db) =>
-    db
-      .insertInto("attendanceDays")
-      .values(
-        columns("userId", "date", "siteId", "timeZone", "closesAt", ...punchColumns("checkIn")),
-      ),
-  ),
-  checkOut: prepare((db, $) =>
-    db
-      .updateTable("attendanceDays")
-      .set(columns(...punchColumns("checkOut")))
-      .where("userId", "=", $.userId)
-      .where("date", "=", $.date),
-  ),
-};
+/** What became of a day that the punch named, and that is not the current one. */
+function otherDayRefusal(kind, day) {
+  if (day[kind]) return message(`punch.recorded.${kind}`);
+  if (day.state !== DAY_STATE.CLOSED) return message("punch.notCurrentDay");
+  return message(day.checkIn ? "punch.closedBeforeCheckOut" : "punch.dayOver");
+}
 
-export async function readToday(db, caller) {
+async function currentDayRefusal(tx, person, kind, day, now) {
+  if (day.state === DAY_STATE.CLOSED && day[kind]) return message(`punch.recorded.${kind}`);
+  if (!day.recorded && !person.timeline.employedOn(day.date)) return message("punch.notEmployed");
+  if (kind === "checkOut" && day.state === DAY_STATE.NOT_STARTED) {
+    const missed = await findMissedCheckOut(tx, person, now);
+    if (now - missed?.checkIn.at < DAY_MS) return message("punch.closedBeforeCheckOut");
+  }
+  return punchRefusal(kind, day.state);
+}
+
+async function refuseOutOfTurn(tx, person, kind, day, now) {
+  const isCurrent = day.date === person.today;
+  const text = isCurrent
+    ? await currentDayRefusal(tx, person, kind, day, now)
+    : otherDayRefusal(kind, day);
+  if (!text) return;
+  throw new ApiError(ERROR.WRONG_STATE, {
+    text,
+    day: await toAttendanceDay(tx, person, person.today, now),
+    ...(!isCurrent && { askedDay: await toAttendanceDay(tx, person, day.date, now) }),
+  });
+}
+
+async function punchDay(tx, userId, kind, { date, jpeg, ...fix }) {
   const now = Date.now();
-  return toAttendanceDay(await findCurrentDay(db.read, caller, now), now);
+  const person = await readPerson(tx, userId, now, date);
+  const day = dayOn(person, date ?? person.today, now);
+  await refuseOutOfTurn(tx, person, kind, day, now);
+  // A locked month has no open day, unless the clock has gone back or the hours have changed.
+  if (await isMonthLocked(tx, monthOf(day.date))) throw new ApiError(ERROR.MONTH_LOCKED);
+
+  const punch = {
+    ...fix,
+    ...placeOf(fix, boundaryOf(day.posting.site)),
+    // The check-in may bear the time of a clock that ran ahead.
+    at: Math.max(now, day.checkIn?.at ?? now),
+    photoRef: await savePhoto(tx, { userId, createdAt: now, jpeg }),
+  };
+  if (!day.recorded) await insertDay(tx, day);
+  await insertPunch(tx, day, kind, punch);
+  await reopenAfterPunch(tx, userId, day.date, now);
+
+  person.records.set(day.date, { ...(person.records.get(day.date) ?? day), [kind]: punch });
+  return toAttendanceDay(tx, person, day.date, now);
 }
 
 /** Records a check-in or check-out with its photo. One person's punches run one at a time. */
-export const recordPunch = (db, caller, kind, evidence) =>
-  writeAs(db, caller, caller.id, async (tx, operator) => {
-    const now = Date.now();
-    const day = await findCurrentDay(tx, operator, now);
-    const text = punchRefusal(kind, stateOf(day, now));
-    if (text) throw new ApiError(ERROR.WRONG_STATE, { text, day: toAttendanceDay(day, now) });
-
-    const photoId = newId();
-    await insertPhoto(tx, {
-      id: photoId,
-      userId: operator.id,
-      createdAt: now,
-      jpeg: evidence.jpeg,
-    });
-    const punched = {
-      ...day,
-      [`${kind}At`]: now,
-      [`${kind}Lat`]: evidence.lat,
-      [`${kind}Lng`]: evidence.lng,
-      [`${kind}AccuracyM`]: evidence.accuracyM,
-      [`${kind}Address`]: evidence.address,
-      [`${kind}Mocked`]: evidence.mocked ? 1 : 0,
-      [`${kind}PhotoId`]: photoId,
-    };
-    await SAVE_PUNCH[kind](tx, punched);
-    return toAttendanceDay(punched, now);
-  });
+export function recordPunch(db, caller, { kind, key }, evidence) {
+  const { date, lat, lng, accuracyM, address, mocked = false, jpeg } = evidence;
+  const details = { date, lat, lng, accuracyM, address, mocked };
+  // Digested here, so that the lock is not held meanwhile.
+  const content = key && [kind, details, createHash("sha256").update(jpeg).digest("base64")];
+  return submitPunch(db, caller, { subject: caller.id, key, content }, (tx) =>
+    punchDay(tx, caller.id, kind, { ...details, jpeg }),
+  );
+}

@@ -2,10 +2,6 @@
 import { shiftDay } from "#rules";
 import { dayAt, instantAt, startOfDay } from "../time.js";
 
-export const DEFAULT_CLOSING_TIME = "23:59";
-
-export const isClosingTime = (text) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
-
 const closesNextMorning = ({ closingTime }) => closingTime < "12:00";
 
 export const startOfWorkday = (hours, date) =>
@@ -13,7 +9,7 @@ export const startOfWorkday = (hours, date) =>
     ? instantAt(date, hours.closingTime, hours.timeZone)
     : startOfDay(date, hours.timeZone);
 
-function workdayOn(hours, date) {
+export function workdayOn(hours, date) {
   const nextDayAt = startOfWorkday(hours, shiftDay(date, 1));
   return {
     date,

@@ -5,13 +5,15 @@ import { message, PHOTO_SIDE_MAX } from "#rules";
 sharp.cache(false);
 sharp.concurrency(1);
 
+export const SMALL_SIDE = 160;
+
 // Checked first, so that no decoder but the JPEG one ever meets an upload.
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 const NOT_A_JPEG = message("photo.notJpeg");
 const TOO_MANY_PIXELS = message("photo.tooManyPixels", { max: PHOTO_SIDE_MAX });
 
 /** Gives `{jpeg}`, the bytes as sent, or `{problem}`. */
-export async function readPhoto(base64) {
+export async function checkPhoto(base64) {
   const jpeg = Buffer.from(base64, "base64");
   // Node's decoder skips what it does not understand, so only a round trip shows clean base64.
   const isBase64 = jpeg.toString("base64") === base64.padEnd(Math.ceil(base64.length / 4) * 4, "=");
@@ -28,3 +30,10 @@ export async function readPhoto(base64) {
     return { problem: NOT_A_JPEG };
   }
 }
+
+/** An upright copy that fits a square of SMALL_SIDE, without the original's metadata. */
+export const shrink = (jpeg) =>
+  sharp(jpeg, { autoOrient: true })
+    .resize(SMALL_SIDE, SMALL_SIDE, { fit: "inside", withoutEnlargement: true })
+    .jpeg({ quality: 70 })
+    .toBuffer();

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import sharp from "sharp";
-import { makePhoto } from "../testing/photo.js";
-import { readPhoto } from "./photo.js";
+import { makePhoto } from "../testin./photo.js";
+import { checkPhoto } from "./jpeg.js";
 
 test("a photo of any size is taken whole, and refused if its end is missing", async () => {
   const side = fc.integer({ min: 1, max: 700 });
@@ -13,8 +13,8 @@ test("a photo of any size is taken whole, and refused if its end is missing", as
     const jpeg = await sharp(await makePhoto(size))
       .jpeg({ progressive })
       .toBuffer();
-    assert.deepEqual(await readPhoto(jpeg.toString("base64")), { jpeg });
-    assert.ok((await readPhoto(jpeg.subarray(0, -cut).toString("base64"))).problem);
+    assert.deepEqual(await checkPhoto(jpeg.toString("base64")), { jpeg });
+    assert.ok((await checkPhoto(jpeg.subarray(0, -cut).toString("base64"))).problem);
   });
   const examples = [[{ width: 640, height: 481 }, 40, false]];
   await fc.assert(property, { seed: 4, numRuns: 60, examples });

@@ -1,0 +1,44 @@
+import { readTimeline } from "../postings/timeline.js";
+import { currentDateAt, dayOn, rangeAround, recentRange } from "./days.js";
+import { EVERYONE, readEarlyClosings } from "./earlyClosings.js";
+import { readRecords } from "./records.js";
+
+export { rangeAround };
+
+export function addRecords(people, records) {
+  for (const record of records) people.get(record.userId).records.set(record.date, record);
+}
+
+/**
+ * The people of days.js, by id, each with their recent records and `today`, their current date.
+ * `timelines` maps ids to timelines that cover `rangeAround(now)`, saved or not.
+ */
+export async function readPeople(executor, timelines, now, read = readRecords) {
+  const userIds = [...timelines.keys()];
+  const range = recentRange(now);
+  const closings = await readEarlyClosings(executor, userIds, range.from);
+  const people = new Map();
+  for (const [userId, timeline] of timelines) {
+    people.set(userId, { userId, timeline, records: new Map(), earlyClosings: [], today: null });
+  }
+  for (const closing of closings) people.get(closing.userId)?.earlyClosings.push(closing);
+  addRecords(people, await read(executor, userIds, range));
+
+  const forEveryone = closings.filter(({ userId }) => userId === EVERYONE);
+  for (const person of people.values()) {
+    person.earlyClosings.push(...forEveryone);
+    person.today = currentDateAt(person, now);
+  }
+  return people;
+}
+
+/** Each person's current day by id: `{date, state, recorded, posting}`, and more. */
+export async function findCurrentDays(executor, timelines, now) {
+  const people = [...(await readPeople(executor, timelines, now)).values()];
+  return new Map(people.map((person) => [person.userId, dayOn(person, person.today, now)]));
+}
+
+export async function findCurrentDay(executor, userId, now, unsavedTimeline) {
+  const timeline = unsavedTimeline ?? (await readTimeline(executor, userId, rangeAround(now)));
+  return (await findCurrentDays(executor, new Map([[userId, timeline]]), now)).get(userId);
+}

@@ -1,0 +1,67 @@
+// Gathers the facts from which `countDay` makes a DayEntry.
+import { countDay, DAY_STATE, daysIn } from "#rules";
+import { liveCorrections } from "../corrections/records.js";
+import { readTimelines } from "../postings/timeline.js";
+import { readHolidays } from "../sites/holidays.js";
+import { offsetsAround } from "../time.js";
+import { addRecords, readPeople } from "./currentDay.js";
+import { dayOn, rangeAround } from "./days.js";
+import { readRecords } from "./records.js";
+
+/** Returns `factsOn(person, date)`, for dates of the range whose records `people` already hold. */
+export async function readFacts(executor, people, range, now) {
+  const corrections = await liveCorrections(executor, { userIds: [...people.keys()], ...range });
+  const holidayOn = await readHolidays(executor, range);
+  return (person, date) => {
+    const { posting, timeZone, state, checkIn, checkOut } = dayOn(person, date, now);
+    return {
+      date,
+      site: posting.site.name,
+      department: posting.department,
+      timeZone,
+      offsets: offsetsAround(date, timeZone),
+      shift: posting.shift,
+      grace: posting.grace,
+      weeklyOff: posting.weeklyOff,
+      holiday: holidayOn(posting.site.id, date),
+      employed: person.timeline.employedOn(date),
+      accountMadeOn: person.timeline.createdOn,
+      today: person.today,
+      now,
+      state,
+      closed: state === DAY_STATE.CLOSED,
+      checkIn,
+      checkOut,
+      corrections: corrections.get(person.userId),
+    };
+  };
+}
+
+/** These people by id, with timelines that cover `range` as well as the present. */
+export const readPeopleFor = async (executor, userIds, range, now) =>
+  readPeople(executor, await readTimelines(executor, userIds, rangeAround(now, range)), now);
+
+/** Adds the records of the range to `people`, and returns `factsOn(person, date)`. */
+export async function readRange(executor, people, range, now, read = readRecords) {
+  addRecords(people, await read(executor, [...people.keys()], range));
+  return readFacts(executor, people, range, now);
+}
+
+async function mapDays(executor, userIds, range, now, toItem) {
+  const people = await readPeopleFor(executor, userIds, range, now);
+  const factsOn = await readRange(executor, people, range, now);
+  const dates = daysIn(range);
+  const itemsOf = (person) => dates.map((date) => toItem(factsOn(person, date)));
+  return new Map([...people].map(([userId, person]) => [userId, itemsOf(person)]));
+}
+
+/** By id, the facts of each date of the range, which also hold the day's `state`. */
+export const factsOfDays = (executor, userIds, range, now) =>
+  mapDays(executor, userIds, range, now, (facts) => facts);
+
+/** By id, a DayEntry for each date of the range. */
+export const countDays = (executor, userIds, range, now) =>
+  mapDays(executor, userIds, range, now, countDay);
+
+export const findDayEntry = async (executor, userId, date, now) =>
+  (await countDays(executor, [userId], { from: date, to: date }, now)).get(userId)[0];

@@ -1,0 +1,225 @@
+// The recorded days and their punches. A "record" is `{userId, date, siteId, timeZone, closesAt,
+// closedAt, checkIn, checkOut}`, and is made by its check-in.
+import { sql } from "kysely";
+import { DAY_STATE } from "#rules";
+import { among } from "../db/among.js";
+import { columns, prepare } from "../db/executor.js";
+import { ALWAYS } from "../postings/stretches.js";
+
+const PAGE_SIZE = 250;
+// Small enough that punches wait only a moment for each batch.
+export const CLOSING_BATCH = 500;
+
+/**
+ * The clock decides, so that a late job changes no answer, and a closing written by a clock that
+ * ran ahead does not hold once it is put right.
+ */
+export function closedAtOf({ closedAt, closesAt }, now) {
+  const at = Math.min(closedAt ?? closesAt, closesAt);
+  return at <= now ? at : null;
+}
+
+export function stateOf(record, now) {
+  if (closedAtOf(record, now) !== null) return DAY_STATE.CLOSED;
+  if (record.checkIn === null) return DAY_STATE.NOT_STARTED;
+  return record.checkOut === null ? DAY_STATE.IN_PROGRESS : DAY_STATE.COMPLETED;
+}
+
+const DAY_FIELDS = ["siteId", "timeZone", "closesAt", "closedAt"];
+const COUNTED_FIELDS = ["at", "mocked", "place", "photoId"];
+const EVIDENCE_FIELDS = [...COUNTED_FIELDS, "lat", "lng", "accuracyM", "address", "distanceM"];
+
+const toPunch = (row) => ({
+  at: row.at,
+  lat: row.lat,
+  lng: row.lng,
+  accuracyM: row.accuracyM,
+  address: row.address,
+  mocked: row.mocked === 1,
+  photoRef: row.photoId,
+  distanceM: row.distanceM,
+  place: row.place,
+});
+
+/** A day's rows, one for each punch, must lie together. */
+function toRecords(rows) {
+  const records = [];
+  let record;
+  for (const row of rows) {
+    const { userId, date, siteId, timeZone, closesAt, closedAt } = row;
+    if (record?.date !== date || record.userId !== userId) {
+      record = { userId, date, siteId, timeZone, closesAt, closedAt, checkIn: null, checkOut: null };
+      records.push(record);
+    }
+    record[row.kind] = toPunch(row);
+  }
+  return records;
+}
+
+const selectPunches = (db, fields, days = "attendanceDays as days") =>
+  db
+    .selectFrom(days)
+    .innerJoin("punches", (join) =>
+      join.onRef("punches.userId", "=", "days.userId").onRef("punches.date", "=", "days.date"),
+    )
+    .select(["days.userId", "days.date", ...DAY_FIELDS, "kind", ...fields]);
+
+const within = (query, $) => query.where("days.date", ">=", $.from).where("days.date", "<=", $.to);
+
+const ofPeople = (db, $, fields) =>
+  within(selectPunches(db, fields), $)
+    .where(among(db, "days.userId", $.userIds))
+    .orderBy("days.userId")
+    .orderBy("days.date");
+
+const hasNoCheckOut = (eb) =>
+  eb.not(
+    eb.exists(
+      eb
+        .selectFrom("punches as others")
+        .select("others.kind")
+        .whereRef("others.userId", "=", "days.userId")
+        .whereRef("others.date", "=", "days.date")
+        .where("others.kind", "=", sql.lit("checkOut")),
+    ),
+  );
+
+function recordReader(build) {
+  const rowsOf = prepare(build);
+  return async (executor, userIds, { from, to }) =>
+    toRecords(await rowsOf(executor, { userIds: JSON.stringify(userIds), from, to }));
+}
+
+/** `(executor, userIds, range)`. Their punches hold only what counting a day needs. */
+export const readRecords = recordReader((db, $) => ofPeople(db, $, COUNTED_FIELDS));
+
+/** Like `readRecords`, with whole punches. */
+export const readEvidence = recordReader((db, $) => ofPeople(db, $, EVIDENCE_FIELDS));
+
+/** Like `readRecords`, for the days without a check-out. */
+export const readUnfinished = recordReader((db, $) =>
+  ofPeople(db, $, COUNTED_FIELDS).where(hasNoCheckOut),
+);
+
+/** The ids of all who have a day without a check-out in the range. */
+export async function findUnfinishedIds(executor, range) {
+  const days = within(executor.selectFrom("attendanceDays as days"), range).where(hasNoCheckOut);
+  return (await days.select("userId").distinct().execute()).map(({ userId }) => userId);
+}
+
+/** The ids of all who checked in at the site in the range. */
+export async function findRecordedAt(executor, siteId, range) {
+  const days = within(executor.selectFrom("attendanceDays as days"), range);
+  const rows = await days.where("siteId", "=", siteId).select("userId").distinct().execute();
+  return rows.map(({ userId }) => userId);
+}
+
+/**
+ * Records with whole punches, a page at a time, by date. Each page is a read of its own, so a slow
+ * reader holds nothing open in the database.
+ */
+export async function* recordedDayPages(executor, { from, to, userId, siteId }) {
+  for (let after = { date: from, userId: "" }; after; ) {
+    const page = executor
+      .selectFrom("attendanceDays")
+      .select(["userId", "date", ...DAY_FIELDS])
+      .where((eb) => eb(eb.refTuple("date", "userId"), ">", eb.tuple(after.date, after.userId)))
+      .where("date", "<=", to)
+      .$if(Boolean(userId), (days) => days.where("userId", "=", userId))
+      .$if(Boolean(siteId), (days) => days.where("siteId", "=", siteId))
+      .orderBy("date")
+      .orderBy("userId")
+      .limit(PAGE_SIZE);
+    const punches = selectPunches(executor, EVIDENCE_FIELDS, page.as("days"));
+    const records = toRecords(await punches.orderBy("days.date").orderBy("days.userId").execute());
+    yield records;
+    after = records[PAGE_SIZE - 1];
+  }
+}
+
+const checkInsOf = (db, userId) =>
+  db.selectFrom("punches").where("userId", "=", userId).where("kind", "=", sql.lit("checkIn"));
+
+const recordedDates = prepare((db, $) => {
+  const endOf = (order) =>
+    checkInsOf(db, sql.ref("users.id"))
+      .select("date")
+      .where("date", ">=", $.from)
+      .where("date", "<=", $.to)
+      .where("at", "<=", $.now)
+      .orderBy("date", order)
+      .limit(sql.lit(1));
+  return db
+    .selectFrom("users")
+    .select(["id", endOf("asc").as("first"), endOf("desc").as("last")])
+    .where(among(db, "id", $.userIds));
+});
+
+/**
+ * `{first, last}` recorded dates within the range, by id, for those of the people who have any. A
+ * day stamped by a clock that ran ahead is left out until its time comes.
+ */
+export async function findRecordedDates(executor, userIds, range = ALWAYS) {
+  const { from = ALWAYS.from, to = ALWAYS.to } = range;
+  const search = { userIds: JSON.stringify(userIds), from, to, now: Date.now() };
+  const rows = (await recordedDates(executor, search)).filter(({ first }) => first !== null);
+  return new Map(rows.map(({ id, first, last }) => [id, { first, last }]));
+}
+
+/** `(executor, {userId, date, count})`: the `{photoRef, date}` of check-ins before it, latest first. */
+export const findEarlierCheckIns = prepare((db, $) =>
+  checkInsOf(db, $.userId)
+    .select(["photoId as photoRef", "date"])
+    .where("date", "<", $.date)
+    .orderBy("date", "desc")
+    .limit($.count),
+);
+
+export const insertDay = prepare((db) =>
+  db
+    .insertInto("attendanceDays")
+    .values(columns("userId", "date", "siteId", "timeZone", "closesAt")),
+);
+
+const insertPunchRow = prepare((db) =>
+  db.insertInto("punches").values(columns("userId", "date", "kind", ...EVIDENCE_FIELDS)),
+);
+
+export const insertPunch = (tx, { userId, date }, kind, punch) =>
+  insertPunchRow(tx, {
+    ...punch,
+    userId,
+    date,
+    kind,
+    mocked: Number(punch.mocked),
+    photoId: punch.photoRef,
+  });
+
+/** `(tx, {userId, date, closedAt})` */
+export const saveClosedAt = prepare((db, $) =>
+  db
+    .updateTable("attendanceDays")
+    .set(columns("closedAt"))
+    .where("userId", "=", $.userId)
+    .where("date", "=", $.date),
+);
+
+/** `(tx, {now})`: writes the closing of some days that are due, and gives a row for each. */
+export const closeDueBatch = prepare((db, $) =>
+  db
+    .updateTable("attendanceDays")
+    .set((eb) => ({ closedAt: eb.ref("closesAt") }))
+    .where((eb) =>
+      eb(
+        eb.refTuple("userId", "date"),
+        "in",
+        eb
+          .selectFrom("attendanceDays")
+          .select(["userId", "date"])
+          .where("closedAt", "is", null)
+          .where("closesAt", "<=", $.now)
+          .limit(sql.lit(CLOSING_BATCH)),
+      ),
+    )
+    .returning("date"),
+);

@@ -1,0 +1,39 @@
+// Days that closed without a check-out, and that no correction has put right.
+import { countDay, MARK, monthOf } from "#rules";
+import { batchesOf } from "../db/batches.js";
+import { lockedMonthsIn } from "../sites/lockedMonths.js";
+import { addRecords } from "./currentDay.js";
+import { readFacts, readPeopleFor } from "./entries.js";
+import { closedAtOf, findUnfinishedIds, readUnfinished } from "./records.js";
+
+/** `{userId, day}` with a DayEntry, by person and date, outside the locked months. */
+export async function readUnsettled(executor, people, range, now) {
+  const unfinished = await readUnfinished(executor, [...people.keys()], range);
+  const closed = unfinished.filter((record) => closedAtOf(record, now) !== null);
+  if (closed.length === 0) return [];
+
+  // A record that is held already may have whole punches, which these have not.
+  addRecords(
+    people,
+    closed.filter(({ userId, date }) => !people.get(userId).records.has(date)),
+  );
+  const factsOn = await readFacts(executor, people, range, now);
+  const locked = await lockedMonthsIn(executor, range);
+  return closed
+    .filter(({ date }) => !locked.includes(monthOf(date)))
+    .map(({ userId, date }) => ({ userId, day: countDay(factsOn(people.get(userId), date)) }))
+    .filter(({ day }) => day.mark === MARK.UNSETTLED);
+}
+
+/** The `{userId, date}` of everyone's unsettled days in the range, outside the locked months. */
+export async function findUnsettledDays(executor, { from, to }, now) {
+  const range = { from, to };
+  const found = [];
+  for (const userIds of batchesOf(await findUnfinishedIds(executor, range))) {
+    const people = await readPeopleFor(executor, userIds, range, now);
+    for (const { userId, day } of await readUnsettled(executor, people, range, now)) {
+      found.push({ userId, date: day.date });
+    }
+  }
+  return found;
+}
