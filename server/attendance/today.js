@@ -2,7 +2,7 @@
 import { localAt, shiftDay } from "#rules";
 import { readTimeline } from "../postings/timeline.js";
 import { boundaryOf } from "../sites/sites.js";
-import { isoOrNull, offsetAt, offsetsAround } from "../time.js";
+import { isoOrNull, offsetsAround } from "../time.js";
 import { addRecords, readPeople } from "./currentDay.js";
 import { dayOn, nextChangeAt, rangeAround, recentRange } from "./days.js";
 import { readEvidence } from "./records.js";
@@ -57,7 +57,6 @@ export async function findMissedCheckOut(executor, person, now) {
 export async function toAttendanceDay(executor, person, date, now) {
   const day = dayOn(person, date, now);
   const missed = await findMissedCheckOut(executor, person, now);
-  const offset = offsetAt(now, day.timeZone);
   return {
     id: `${day.userId}_${date}`,
     userId: day.userId,
@@ -67,6 +66,7 @@ export async function toAttendanceDay(executor, person, date, now) {
     checkOut: toPunch(day.checkOut, day),
     closedAt: isoOrNull(day.closedAt),
     closesAt: isoOrNull(day.closesAt),
+    localClosesAt: localAt(day.closesAt, offsetsAround(date, day.timeZone)),
     nextDayAt: isoOrNull(nextChangeAt(person, date, now)),
     missedCheckOut: missed?.date ?? null,
     missedCheckIn: missed && timesOf(missed.checkIn, missed),
@@ -74,7 +74,7 @@ export async function toAttendanceDay(executor, person, date, now) {
     shift: day.posting.shift,
     boundary: boundaryOf(day.posting.site),
     now: isoOrNull(now),
-    localNow: localAt(now, { before: offset, after: offset, changesAt: null }),
+    localNow: localAt(now, offsetsAround(person.today, day.timeZone)),
   };
 }
 

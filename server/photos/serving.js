@@ -1,4 +1,5 @@
 import { ERROR } from "#rules";
+import { isId } from "../db/ids.js";
 import { ApiError } from "../errors.js";
 import { shrink } from "./jpeg.js";
 import { findPhoto, findSmallPhoto, saveSmallPhoto } from "./store.js";
@@ -8,6 +9,7 @@ import { findPhoto, findSmallPhoto, saveSmallPhoto } from "./store.js";
  * when it is first asked for, so that a check-in need not wait for it.
  */
 export async function servePhoto(db, { id, small }, { admit, log }) {
+  if (!isId(id)) throw new ApiError(ERROR.NOT_FOUND);
   const made = small && (await findSmallPhoto(db.read, id));
   const photo = made || (await findPhoto(db.read, id));
   if (!photo) throw new ApiError(ERROR.NOT_FOUND);

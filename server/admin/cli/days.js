@@ -9,6 +9,6 @@ export function defineDays(program) {
   ]) {
     define(day, name, summary, `\nExample:\n  oag day ${name} --site "North Yard"`)
       .requiredOption("--site <site>", "the site's name")
-      .action(run("site", `${name}Day`));
+      .action(run("days", `${name}Day`));
   }
 }
