@@ -10,7 +10,7 @@ import { findSite, setPerson } from "../testing/people.js";
 import { makePhoto } from "../testing/photo.js";
 import { raceAgainst } from "../testing/races.js";
 import { freezeClock, rowsOf, startServer } from "../testing/server.js";
-import { closeSiteDay } from "./closing.js";
+import { closeEarly, planClosing } from "./closing.js";
 
 const jpeg = await makePhoto();
 const base64 = (bytes) => bytes.toString("base64");
@@ -34,8 +34,15 @@ describeOnEachDatabase("Punches", (backend) => {
       checkOut: null,
       closedAt: null,
       closesAt: "2026-03-02T23:59:00.000Z",
+      localClosesAt: "2026-03-02T23:59",
       nextDayAt: "2026-03-03T00:00:00.000Z",
       missedCheckOut: null,
+      missedCheckIn: null,
+      timeZone: "UTC",
+      shift: null,
+      boundary: null,
+      now: "2026-03-02T08:02:00.000Z",
+      localNow: "2026-03-02T08:02",
     };
     assert.deepEqual(await accepted(server.today(operator)), blank);
 
@@ -44,12 +51,15 @@ describeOnEachDatabase("Punches", (backend) => {
     const [photo] = await rowsOf(server.db, "photos");
     const checkIn = {
       at: "2026-03-02T08:02:00.000Z",
+      localAt: "2026-03-02T08:02",
       lat: 12.9716,
       lng: 77.5946,
       accuracyM: 12,
       address: "Gate 2",
       mocked: false,
       photoRef: photo.id,
+      distanceM: null,
+      place: null,
     };
     assert.deepEqual(started, { ...blank, state: "IN_PROGRESS", checkIn });
     assert.deepEqual(photo.jpeg, jpeg);
@@ -57,8 +67,10 @@ describeOnEachDatabase("Punches", (backend) => {
     setClock("2026-03-02T17:00:00Z");
     const place = { lat: 0, lng: -180, accuracyM: 0, address: null, mocked: true };
     const done = await accepted(server.checkOut(operator, place));
-    const checkOut = { ...place, at: "2026-03-02T17:00:00.000Z", photoRef: done.checkOut.photoRef };
-    assert.deepEqual(done, { ...blank, state: "COMPLETED", checkIn, checkOut });
+    const [now, localNow] = ["2026-03-02T17:00:00.000Z", "2026-03-02T17:00"];
+    const { photoRef } = done.checkOut;
+    const checkOut = { ...checkIn, ...place, at: now, localAt: localNow, photoRef };
+    assert.deepEqual(done, { ...blank, now, localNow, state: "COMPLETED", checkIn, checkOut });
     assert.deepEqual(await accepted(server.today(operator)), done);
   });
 
@@ -99,6 +111,7 @@ describeOnEachDatabase("Punches", (backend) => {
     for (const changes of [
       { lat: "12.9" },
       { lat: null },
+      { date: "2026-02-30" },
       { lat: 90.1, lng: -180.1 },
       { lat: 0, lng: 0 },
       { accuracyM: -1 },
@@ -139,12 +152,12 @@ describeOnEachDatabase("Punches", (backend) => {
 
   test("that fail halfway leave no photo, and tell nothing of the cause", async (t) => {
     const { server, operator } = await start(t);
-    await server.db.write((tx) =>
-      sql`ALTER TABLE "attendanceDays" RENAME "checkInLat" TO broken`.execute(tx),
+    await server.db.reshape((tx) =>
+      sql`ALTER TABLE punches ADD required text CHECK (required IS NOT NULL)`.execute(tx),
     );
     const { message } = await refused(server.checkIn(operator), "INTERNAL");
-    assert.doesNotMatch(message, /checkInLat/);
-    assert.match(server.logs.join(""), /checkInLat/);
+    assert.doesNotMatch(message, /required/);
+    assert.match(server.logs.join(""), /required/);
     assert.deepEqual(await rowsOf(server.db, "photos"), []);
   });
 
@@ -157,7 +170,10 @@ describeOnEachDatabase("Punches", (backend) => {
       raceAgainst(t, server, promote, () => server.checkIn(other)),
       "SESSION_EXPIRED",
     );
-    const close = async (tx) => closeSiteDay(tx, await findSite(tx));
+    const close = async (tx) => {
+      const site = await findSite(tx);
+      await closeEarly(tx, site, await planClosing(tx, site), () => {});
+    };
     await refused(
       raceAgainst(t, server, close, () => server.checkIn(operator)),
       "WRONG_STATE",

@@ -48,7 +48,16 @@ function toRecords(rows) {
   for (const row of rows) {
     const { userId, date, siteId, timeZone, closesAt, closedAt } = row;
     if (record?.date !== date || record.userId !== userId) {
-      record = { userId, date, siteId, timeZone, closesAt, closedAt, checkIn: null, checkOut: null };
+      record = {
+        userId,
+        date,
+        siteId,
+        timeZone,
+        closesAt,
+        closedAt,
+        checkIn: null,
+        checkOut: null,
+      };
       records.push(record);
     }
     record[row.kind] = toPunch(row);
@@ -119,7 +128,7 @@ export async function findRecordedAt(executor, siteId, range) {
  * reader holds nothing open in the database.
  */
 export async function* recordedDayPages(executor, { from, to, userId, siteId }) {
-  for (let after = { date: from, userId: "" }; after; ) {
+  for (let after = { date: from, userId: "" }; after;) {
     const page = executor
       .selectFrom("attendanceDays")
       .select(["userId", "date", ...DAY_FIELDS])
