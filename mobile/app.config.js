@@ -1,6 +1,7 @@
 const { version } = require("../package.json");
 const brand = require("./plugins/brand");
 const { firebaseFiles } = require("./plugins/firebase");
+const { permissionTexts } = require("./plugins/permissionTexts");
 
 const appId = process.env.OAG_APP_ID || "com.example.operatorattendance";
 const buildNumber = process.env.OAG_BUILD_NUMBER || "1";
@@ -22,6 +23,7 @@ module.exports = {
   orientation: "portrait",
   icon: "./assets/icon.png",
   primaryColor: brand.navy,
+  locales: permissionTexts,
   android: {
     package: appId,
     versionCode: Number(buildNumber),
@@ -51,7 +53,7 @@ module.exports = {
     googleServicesFile: firebaseFiles.ios,
     userInterfaceStyle: "light",
     config: { usesNonExemptEncryption: false },
-    // Without this, iOS formats dates for the app's one language instead of the phone's.
+    // Without this, iOS formats dates for one of the app's languages instead of the phone's.
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   web: {
@@ -65,8 +67,7 @@ module.exports = {
     [
       "expo-location",
       {
-        locationWhenInUsePermission:
-          "Your location is recorded only when you check in or out, to show that you were at work.",
+        locationWhenInUsePermission: permissionTexts.en.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -75,8 +76,7 @@ module.exports = {
     [
       "expo-image-picker",
       {
-        cameraPermission:
-          "You take a photo when you check in or out, to show that it was you at work.",
+        cameraPermission: permissionTexts.en.ios.NSCameraUsageDescription,
         microphonePermission: false,
         photosPermission: false,
       },
@@ -90,6 +90,7 @@ module.exports = {
       },
     ],
     ["./plugins/withSplash", { image: "./assets/splash.png", colour: brand.navy }],
+    "./plugins/withAndroidConfigChanges",
     "./plugins/withAndroidLightTheme",
     "./plugins/withAndroidRelease",
     "./plugins/withCrashReports",

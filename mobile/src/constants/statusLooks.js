@@ -26,9 +26,11 @@ export const PUNCH_LOOK = {
 };
 
 export const STEP_LOOK = {
-  waiting: { label: "Waiting", tone: tones.slate, icon: "time" },
-  done: { label: "Done", tone: tones.green, icon: "checkmark-circle" },
-  failed: { label: "Failed", tone: tones.red, icon: "close-circle" },
+  waiting: { tone: tones.slate, icon: "time" },
+  done: { tone: tones.green, icon: "checkmark-circle" },
+  rough: { tone: tones.orange, icon: "warning" },
+  kept: { tone: tones.orange, icon: "arrow-undo" },
+  failed: { tone: tones.red, icon: "close-circle" },
 };
 
 export const NOTICE_LOOK = {

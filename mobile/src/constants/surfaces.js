@@ -15,6 +15,7 @@ export const surfaces = {
     padding: space.card,
     gap: space.gutter,
   },
+  tight: { padding: space.gutter, gap: space.md },
   outlined: {
     backgroundColor: palette.card,
     borderColor: palette.border,
@@ -45,6 +46,8 @@ export const surfaces = {
     gap: space.sm,
     justifyContent: "space-between",
   },
+  /** Buttons side by side, or one under another when their words do not fit. */
+  buttonRow: { alignItems: "center", flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   disc: (size, backgroundColor) => ({
     alignItems: "center",
     backgroundColor,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { corners } from "../constants/metrics";
 import { palette } from "../constants/palette";
+import { t } from "../utils/text";
 
 /** Places the live camera's video element, mirrored as people expect of a front camera. */
 export default function Viewfinder({ video }) {
@@ -12,7 +13,7 @@ export default function Viewfinder({ video }) {
     frame.current.replaceChildren(video);
   }, [video]);
 
-  return <View ref={frame} role="img" aria-label="Live camera" style={styles.frame} />;
+  return <View ref={frame} role="img" aria-label={t("capture.liveCamera")} style={styles.frame} />;
 }
 
 const styles = StyleSheet.create({

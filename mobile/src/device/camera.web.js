@@ -19,35 +19,45 @@ function frameOf(video) {
   return { base64, takenAt: Date.now() };
 }
 
-/** Hands `showViewfinder` the live picture and its controls, until one of them is used. */
-export async function takePhoto({ showViewfinder }) {
-  const stream = await navigator.mediaDevices
-    .getUserMedia({ video: { facingMode: "user" } })
-    .catch((error) => {
-      throw error.name === "NotAllowedError"
-        ? Object.assign(error, { access: ACCESS.DENIED })
-        : error;
-    });
+const refusalOf = (error) =>
+  error.name === "NotAllowedError" ? Object.assign(error, { failure: ACCESS.DENIED }) : error;
+
+/**
+ * Hands `showViewfinder` the live picture and its controls, until one of them is used. It can be
+ * closed from the start, since the browser's prompt may never be answered.
+ */
+export function takePhoto({ showViewfinder }) {
+  const opening = navigator.mediaDevices.getUserMedia({ video: { facingMode: "user" } });
   const video = Object.assign(document.createElement("video"), {
     autoplay: true,
     muted: true,
     playsInline: true,
-    srcObject: stream,
   });
   video.style.height = "100%";
-  try {
-    return await new Promise((resolve, reject) => {
-      const capture = () => resolve(frameOf(video));
-      const cancel = () => resolve(null);
-      stream.getVideoTracks()[0].onended = () => reject(new Error("The camera stopped"));
-      video.onloadeddata = () => showViewfinder({ video, capture, cancel });
-      showViewfinder({ video, capture: null, cancel });
-    });
-  } finally {
+
+  const taking = new Promise((resolve, reject) => {
+    const capture = () => resolve(frameOf(video));
+    const cancel = () => resolve(null);
+    video.onloadeddata = () => showViewfinder({ video, capture, cancel });
+    showViewfinder({ video, capture: null, cancel });
+    opening.then(
+      (stream) => {
+        stream.getVideoTracks()[0].onended = () => reject(new Error("The camera stopped"));
+        video.srcObject = stream;
+      },
+      (error) => reject(refusalOf(error)),
+    );
+  });
+
+  return taking.finally(() => {
     video.onloadeddata = null;
-    stream.getTracks().forEach((track) => track.stop());
-  }
+    opening.then(
+      (stream) => stream.getTracks().forEach((track) => track.stop()),
+      () => {},
+    );
+  });
 }
 
-// A browser never ends the page to make room for the camera.
+// A browser's camera does not get stuck, and the page is never ended to make room for it.
+export const reviveCamera = async () => {};
 export const recoverPhoto = async () => null;

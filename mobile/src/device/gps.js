@@ -1,6 +1,6 @@
 import * as Location from "expo-location";
 
-import { ACCESS, EVIDENCE_MAX_AGE_MS } from "../constants/evidence";
+import { ACCESS, EVIDENCE_MAX_AGE_MS, GIVES_POSITION } from "../constants/evidence";
 
 const CACHED_FIX_AGE_MS = 30_000;
 
@@ -17,24 +17,27 @@ export async function checkLocationAccess() {
   return accessOf(await Location.getForegroundPermissionsAsync());
 }
 
-export async function askLocationAccess() {
+async function askForPermission() {
   const access = await checkLocationAccess();
   if (access !== ACCESS.UNASKED && access !== ACCESS.DENIED) return access;
   const answer = await Location.requestForegroundPermissionsAsync();
   return answer.granted ? accessOf(answer) : ACCESS.DENIED;
 }
 
-// Android takes timeInterval as the oldest fix that it may reuse.
-const FRESH_AND_EXACT = { accuracy: Location.Accuracy.High, timeInterval: 0 };
+export async function askLocationAccess() {
+  const access = await askForPermission();
+  // Android offers to add network location. Asked here, reading that takes no time from the fix,
+  // and if it is declined GPS alone still serves.
+  if (GIVES_POSITION.includes(access)) await Location.enableNetworkProviderAsync().catch(() => {});
+  return access;
+}
 
-// Android offers to add network location, and rejects if that is declined. GPS alone still serves.
 const askForPosition = () =>
-  Location.getCurrentPositionAsync(FRESH_AND_EXACT).catch((error) => {
-    if (error.code !== "ERR_LOCATION_SETTINGS_UNSATISFIED") throw error;
-    return Location.getCurrentPositionAsync({
-      ...FRESH_AND_EXACT,
-      mayShowUserSettingsDialog: false,
-    });
+  Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.High,
+    // Android takes this as the oldest fix that it may reuse.
+    timeInterval: 0,
+    mayShowUserSettingsDialog: false,
   });
 
 const ageOf = (position) => Date.now() - position.timestamp;

@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 
 import { ACCESS } from "../constants/evidence";
 
-export const SETTINGS_HINT = "Allow it in settings, then come back.";
+export const SETTINGS_HINT = "capture.allowInSettings";
 
 /** Opens the page that can mend `access`. */
 export function openSettings(access) {

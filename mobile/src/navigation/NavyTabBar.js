@@ -2,10 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { corners } from "../constants/metrics";
 import { palette } from "../constants/palette";
+import { useInbox } from "../store/inbox";
 import NavyTab from "./NavyTab";
 
 export default function NavyTabBar({ state, descriptors, navigation, insets }) {
-  const inbox = null;
+  const inbox = useInbox();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
@@ -15,7 +16,7 @@ export default function NavyTabBar({ state, descriptors, navigation, insets }) {
             key={key}
             label={label}
             icon={icon}
-            count={inbox && count?.(inbox)}
+            count={count?.(inbox)}
             active={index === state.index}
             onPress={() => navigation.navigate(name)}
           />

@@ -2,32 +2,37 @@
 import { ERROR } from "@oag/rules";
 import { createStore } from "zustand";
 
-import { ACCESS, FAILURE, FIXABLE_IN_SETTINGS } from "../constants/evidence";
+import { ACCESS, FAILURE, FIXABLE_IN_SETTINGS, GIVES_POSITION } from "../constants/evidence";
 import { askCameraAccess, checkCameraAccess, takePhoto } from "../device/camera";
 import { onForeground } from "../device/foreground";
 import { askLocationAccess, checkLocationAccess } from "../device/gps";
 import { readFix } from "../device/location";
+import { createPromptQueue } from "../device/promptQueue";
 import { resolveAddress } from "../device/resolveAddress";
 import { advanceCapture, startCapture } from "../utils/captureMachine";
-import { formatTime } from "../utils/format";
 import { withTimeout } from "../utils/withTimeout";
-import { createPunchSender } from "./attendance";
+import { punching, slotOf } from "./attendance";
 import { isOnline } from "./connection";
 import { whileCameraIsOpen } from "./interruptedCapture";
+import { PHASE } from "./submissions";
 
 const ADDRESS_TIMEOUT_MS = 4000;
 const EXPIRY_CHECK_MS = 1000;
-const SAVED_VERB = { checkIn: "Checked in", checkOut: "Checked out" };
 
-const failureOf = (error) => ({ failure: error?.access ?? FAILURE.UNAVAILABLE });
+const failureOf = (error) => ({ failure: error?.failure ?? FAILURE.UNAVAILABLE });
 
-export function createCapture(kind, recoveredPhoto) {
-  const store = createStore(() => ({ machine: startCapture(recoveredPhoto), viewfinder: null }));
+function phaseAfter({ phase, error }) {
+  if (phase === PHASE.SAVED) return "saved";
+  return error?.code === ERROR.WRONG_STATE ? "refused" : "collecting";
+}
+
+/** `punch` is `{kind, date}`. `photoStep` is what an interrupted dialog left of its photo. */
+export function createCapture(punch, photoStep) {
+  const store = createStore(() => ({ machine: startCapture(photoStep), viewfinder: null }));
   const machine = () => store.getState().machine;
-  const sendPunch = createPunchSender(kind);
+  const inTurn = createPromptQueue();
   let isOpen = false;
   let locationAccess = null;
-  let prompts = Promise.resolve();
   let cameraClosed = Promise.resolve();
 
   /** Returns whether the machine took the event. */
@@ -48,17 +53,12 @@ export function createCapture(kind, recoveredPhoto) {
     return result.value;
   }
 
-  /** Android drops a permission request made while another is showing. */
-  function prompt(ask) {
-    const answer = prompts.then(() => (isOpen ? ask() : ACCESS.DENIED));
-    prompts = answer.catch(() => {});
-    return answer;
-  }
+  const prompt = (ask) => inTurn(() => (isOpen ? ask() : ACCESS.DENIED));
 
   async function gatherFix() {
     locationAccess = await prompt(askLocationAccess);
+    if (!GIVES_POSITION.includes(locationAccess)) return { failure: locationAccess };
     const approximate = locationAccess === ACCESS.APPROXIMATE;
-    if (locationAccess !== ACCESS.GRANTED && !approximate) return { failure: locationAccess };
     const shotsBefore = machine().photo.attempt - Number(machine().photo.busy);
     let result = await readFix();
     // Behind the camera the app is in the background, where a phone gives it no position.
@@ -72,7 +72,7 @@ export function createCapture(kind, recoveredPhoto) {
   async function locate() {
     const fix = await runStep("location", gatherFix);
     if (!fix) return;
-    // Android's geocoder rejects in the background and holds up the camera's thread.
+    // Android's geocoder rejects behind the camera or its prompt, and holds up the camera's thread.
     await cameraClosed;
     const lookup = resolveAddress(fix.lat, fix.lng).catch(() => null);
     dispatch({
@@ -90,12 +90,13 @@ export function createCapture(kind, recoveredPhoto) {
   async function gatherPhoto() {
     const access = await prompt(askCameraAccess);
     if (access !== ACCESS.GRANTED || !isOpen) return { failure: access };
-    const taking = whileCameraIsOpen(kind, () => takePhoto({ showViewfinder }));
-    cameraClosed = taking.catch(() => {});
+    const taking = whileCameraIsOpen(punch, () => takePhoto({ showViewfinder }));
     return { value: await taking.finally(() => store.setState({ viewfinder: null })) };
   }
 
-  const shoot = () => runStep("photo", gatherPhoto);
+  function shoot() {
+    if (!machine().photo.busy) cameraClosed = runStep("photo", gatherPhoto);
+  }
 
   // These checks never prompt: on Android a prompt itself ends in a foreground event.
   async function carryOnAfterSettings() {
@@ -113,21 +114,9 @@ export function createCapture(kind, recoveredPhoto) {
     if (!isOnline() || !dispatch({ type: "confirm" }) || machine().phase !== "sending") return;
     const { lat, lng, accuracyM, mocked, address = null } = machine().location.value;
     const photo = machine().photo.value.base64;
-    try {
-      const { punch, foundLater } = await sendPunch({
-        lat,
-        lng,
-        accuracyM,
-        address,
-        photo,
-        mocked,
-      });
-      const verb = foundLater ? "Already recorded" : SAVED_VERB[kind];
-      dispatch({ type: "answer", phase: "saved", message: `${verb} at ${formatTime(punch.at)}` });
-    } catch (error) {
-      const phase = error.code === ERROR.WRONG_STATE ? "refused" : "collecting";
-      dispatch({ type: "answer", phase, message: error.explanation });
-    }
+    const evidence = { lat, lng, accuracyM, address, photo, mocked };
+    const outcome = await punching.submit({ ...punch, ...evidence }, slotOf(punch));
+    dispatch({ type: "answer", phase: phaseAfter(outcome) });
   }
 
   /** Starts on the location. Returns a function that releases everything. */

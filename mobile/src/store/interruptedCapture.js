@@ -1,18 +1,37 @@
-// Android, short of memory, may end the app while the camera is in front of it.
-import { recoverPhoto } from "../device/camera";
-import { isFresh } from "../utils/captureMachine";
-import { CACHE, forget, recall, remember } from "./cache";
+// Android may end the app while the camera is in front of it, or leave the camera stuck.
+import { punchRefusal } from "@oag/rules";
 
-export async function whileCameraIsOpen(kind, takePhoto) {
-  await remember(CACHE.OPEN_CAMERA, { kind, openedAt: Date.now() });
-  return takePhoto().finally(() => forget(CACHE.OPEN_CAMERA));
+import { FAILURE } from "../constants/evidence";
+import { recoverPhoto, reviveCamera } from "../device/camera";
+import { isFresh } from "../utils/captureMachine";
+import { today } from "./attendance";
+import { forget, recall, remember } from "./cache";
+
+const NOTE = "openCamera";
+
+/** Notes the punch's `kind` and `date`, so that its dialog can come back after a restart. */
+export async function whileCameraIsOpen(punch, takePhoto) {
+  await remember(NOTE, { ...punch, openedAt: Date.now() });
+  let isStuck = false;
+  try {
+    return await takePhoto();
+  } catch (error) {
+    isStuck = error.failure === FAILURE.STUCK;
+    throw error;
+  } finally {
+    await (isStuck ? reviveCamera() : forget(NOTE));
+  }
 }
 
-/** The `kind` of punch that this person was making, and its `photo` if one survived; or null. */
+/** The dialog to reopen, as `{kind, date, photoStep}`, if the day still takes that punch. */
 export async function takeInterruptedCapture() {
-  const note = await recall(CACHE.OPEN_CAMERA);
-  forget(CACHE.OPEN_CAMERA);
+  const { kind, date, openedAt } = (await recall(NOTE)) ?? {};
+  forget(NOTE);
   // Also without a note, so that a photo nobody may use is deleted.
-  const photo = await recoverPhoto(note?.openedAt);
-  return note && isFresh(note.openedAt, Date.now()) ? { kind: note.kind, photo } : null;
+  const photo = await recoverPhoto(openedAt);
+  if (!isFresh(openedAt, Date.now())) return null;
+
+  const day = (await today.refresh()) ?? today.get();
+  if (day?.date !== date || punchRefusal(kind, day.state)) return null;
+  return { kind, date, photoStep: photo ? { value: photo } : { failure: FAILURE.INTERRUPTED } };
 }

@@ -7,11 +7,10 @@ const STEPS = ["location", "photo"];
 const EMPTY_STEP = { attempt: 0, busy: false, value: null, failure: null };
 
 /** `phase` is collecting, sending, saved, or refused (the day no longer takes this punch). */
-export const startCapture = (photo = null) => ({
+export const startCapture = (photoStep) => ({
   phase: "collecting",
-  message: null,
   location: EMPTY_STEP,
-  photo: { ...EMPTY_STEP, value: photo },
+  photo: { ...EMPTY_STEP, ...photoStep },
 });
 
 // The absolute value also catches a device clock that was set back.
@@ -61,11 +60,11 @@ const TRANSITIONS = {
 
   confirm(state, { now }) {
     const current = dropExpired(state, now);
-    return canConfirm(current) ? { ...current, phase: "sending", message: null } : current;
+    return canConfirm(current) ? { ...current, phase: "sending" } : current;
   },
 
-  answer: (state, { phase, message, now }) =>
-    state.phase === "sending" ? dropExpired({ ...state, phase, message }, now) : state,
+  answer: (state, { phase, now }) =>
+    state.phase === "sending" ? dropExpired({ ...state, phase }, now) : state,
 };
 
 export const advanceCapture = (state, event) => TRANSITIONS[event.type](state, event);

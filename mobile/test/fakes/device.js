@@ -6,6 +6,8 @@ const newDevice = () => ({
   keychain: new Map(),
   keychainState: "open",
 
+  languages: ["en-US"],
+
   isConnected: null,
   networkListeners: new Set(),
   appStateListeners: new Set(),
@@ -13,7 +15,8 @@ const newDevice = () => ({
   keyboardIsOpen: false,
 
   locationServices: true,
-  declinesNetworkLocation: false,
+  /** Android's "improve accuracy": on, or what the person answers when it is offered. */
+  networkLocation: "on",
   /** Each is granted, denied, undetermined or, for location, approximate. */
   permissions: { location: "granted", camera: "granted" },
   /** What the person answers to a prompt, and how long they take. */
@@ -29,7 +32,11 @@ const newDevice = () => ({
   /** Used up in turn. Each may have a size, afterMs, or an outcome: cancel, fail or hang. */
   shots: [],
   shotCount: 0,
+  /** The picker's own flag, which only a launch's answer or a new process clears. */
   cameraIsOpen: false,
+  cameraLauncherIsRegistered: true,
+  /** Android 7 to 9 asks for storage with each launch. */
+  refusesStorage: false,
   pendingCameraResult: null,
   files: new Map(),
   unreleasedImages: 0,

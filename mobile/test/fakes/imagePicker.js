@@ -24,7 +24,14 @@ export async function requestCameraPermissionsAsync() {
 }
 
 export const launchCameraAsync = jest.fn(async () => {
+  if (device.refusesStorage) {
+    const error = new Error("User rejected permissions");
+    throw Object.assign(error, { code: "ERR_USER_REJECTED_PERMISSIONS" });
+  }
   if (device.cameraIsOpen) return CANCELLED;
+  if (!device.cameraLauncherIsRegistered) {
+    throw new Error("Attempting to launch an unregistered ActivityResultLauncher with contract");
+  }
   const { outcome, afterMs, ...picture } = device.shots.shift() ?? {};
   if (outcome === "fail") throw new Error("Failed to resolve activity");
   device.cameraIsOpen = true;

@@ -23,10 +23,17 @@ export async function requestForegroundPermissionsAsync() {
   return getForegroundPermissionsAsync();
 }
 
-export const getCurrentPositionAsync = jest.fn(async ({ mayShowUserSettingsDialog = true }) => {
-  if (device.declinesNetworkLocation && mayShowUserSettingsDialog) {
+export async function enableNetworkProviderAsync() {
+  if (Platform.OS !== "android" || device.networkLocation === "on") return;
+  await after(device.promptMs);
+  if (device.networkLocation === "declined") {
     throw Object.assign(new Error("Declined"), { code: "ERR_LOCATION_SETTINGS_UNSATISFIED" });
   }
+  device.networkLocation = "on";
+}
+
+export const getCurrentPositionAsync = jest.fn(async ({ mayShowUserSettingsDialog = true }) => {
+  if (mayShowUserSettingsDialog) await enableNetworkProviderAsync();
   const { outcome, afterMs, ageMs = 0, mocked, ...coords } = device.fixes.shift() ?? {};
   await (outcome === "hang" ? never() : after(afterMs));
   if (outcome === "fail") throw new Error("Current location is unavailable");

@@ -3,26 +3,24 @@ import { StyleSheet, Text, View } from "react-native";
 import { space } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import { surfaces } from "../../constants/surfaces";
-import { initialsOf } from "../../utils/format";
+import Avatar from "../ui/Avatar";
 import Pill from "../ui/Pill";
+import { useIsShortWindow } from "./useIsShortWindow";
 
 const GLASS = { color: palette.onNavySoft, backgroundColor: palette.onNavyGlass };
 
 export default function OperatorCard({ user: { name, employeeCode, department, site } }) {
+  const tight = useIsShortWindow();
   return (
-    <View style={[surfaces.card, surfaces.navy]}>
+    <View style={[surfaces.card, surfaces.navy, tight && surfaces.tight]}>
       <View style={styles.person}>
-        <View aria-hidden style={surfaces.disc(56, palette.card)}>
-          <Text maxFontSizeMultiplier={1.4} style={styles.initials}>
-            {initialsOf(name)}
-          </Text>
-        </View>
-        <Text style={styles.name}>{name}</Text>
+        <Avatar name={name} size={tight ? 40 : 56} backgroundColor={palette.card} />
+        <Text style={[styles.name, tight && styles.tightName]}>{name}</Text>
       </View>
       <View style={styles.facts}>
-        <Pill tone={GLASS} icon="id-card-outline" label={employeeCode} />
-        <Pill tone={GLASS} icon="briefcase-outline" label={department} />
-        <Pill tone={GLASS} icon="business-outline" label={site} />
+        <Pill tone={GLASS} icon={!tight && "id-card-outline"} label={employeeCode} />
+        <Pill tone={GLASS} icon={!tight && "briefcase-outline"} label={department} />
+        <Pill tone={GLASS} icon={!tight && "business-outline"} label={site} />
       </View>
     </View>
   );
@@ -30,7 +28,8 @@ export default function OperatorCard({ user: { name, employeeCode, department, s
 
 const styles = StyleSheet.create({
   person: { alignItems: "center", flexDirection: "row", gap: space.md },
-  initials: { color: palette.navy, fontSize: 20, fontWeight: "800" },
-  name: { color: palette.onNavy, flex: 1, fontSize: 20, fontWeight: "800" },
-  facts: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  // Without a minimum, a browser will not break a name that is wider than the card.
+  name: { color: palette.onNavy, flex: 1, fontSize: 20, fontWeight: "800", minWidth: 0 },
+  tightName: { fontSize: 18 },
+  facts: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
 });

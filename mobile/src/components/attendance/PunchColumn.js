@@ -1,9 +1,9 @@
 import { StyleSheet, Text, View } from "react-native";
 
-import { ADDRESS_UNAVAILABLE } from "../../constants/evidence";
 import { space } from "../../constants/metrics";
 import { textStyles } from "../../constants/textStyles";
-import { formatCoordinates, formatTime } from "../../utils/format";
+import { formatClock, formatCoordinates, NO_TIME } from "../../utils/format";
+import { t } from "../../utils/text";
 import Icon from "../ui/Icon";
 
 export default function PunchColumn({ caption, icon, color, punch }) {
@@ -12,11 +12,11 @@ export default function PunchColumn({ caption, icon, color, punch }) {
       <Icon name={icon} color={color} />
       <Text style={textStyles.caption}>{caption}</Text>
       <Text aria-hidden={!punch} style={[textStyles.display, styles.centred]}>
-        {punch ? formatTime(punch.at) : "--:--"}
+        {punch ? formatClock(punch.localAt) : NO_TIME}
       </Text>
       {punch && (
         <Text style={[textStyles.caption, styles.centred]}>
-          {punch.address ?? ADDRESS_UNAVAILABLE}
+          {punch.address ?? t("capture.noAddress")}
         </Text>
       )}
       {punch && !punch.address && (

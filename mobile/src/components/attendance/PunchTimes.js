@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { corners, space } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import { PUNCH_LOOK } from "../../constants/statusLooks";
+import { t } from "../../utils/text";
 import PunchColumn from "./PunchColumn";
 
 const SIDE_BY_SIDE_FONT_SCALE = 1.4;
@@ -11,9 +12,9 @@ export default function PunchTimes({ day }) {
   const sideBySide = useWindowDimensions().fontScale <= SIDE_BY_SIDE_FONT_SCALE;
   return (
     <View style={[styles.well, sideBySide ? styles.row : styles.stack]}>
-      <PunchColumn {...PUNCH_LOOK.checkIn} caption="Check-in" punch={day.checkIn} />
+      <PunchColumn {...PUNCH_LOOK.checkIn} caption={t("today.checkIn")} punch={day.checkIn} />
       <View style={styles.rule} />
-      <PunchColumn {...PUNCH_LOOK.checkOut} caption="Check-out" punch={day.checkOut} />
+      <PunchColumn {...PUNCH_LOOK.checkOut} caption={t("today.checkOut")} punch={day.checkOut} />
     </View>
   );
 }

@@ -1,74 +1,70 @@
-import {
-  DAY_CLOSED_NOTE,
-  DAY_STATE,
-  DAY_STATE_LABEL,
-  dayOf,
-  minutesWorked,
-  PUNCH,
-  punchRefusal,
-} from "@oag/rules";
-import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
+import { DAY_STATE, minutesBetween, PUNCH } from "@oag/rules";
+import { StyleSheet, Text, View } from "react-native";
 
 import { space } from "../../constants/metrics";
 import { DAY_STATE_LOOK, PUNCH_LOOK } from "../../constants/statusLooks";
 import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
 import { useOnline } from "../../store/connection";
-import { formatDateTime, formatLongDay, formatMinutes, formatTime } from "../../utils/format";
+import {
+  formatClock,
+  formatLocalAt,
+  formatLongDay,
+  formatMinutes,
+  formatShift,
+} from "../../utils/format";
+import { t } from "../../utils/text";
 import Button from "../ui/Button";
+import EnumPill from "../ui/EnumPill";
 import Notice from "../ui/Notice";
-import Pill from "../ui/Pill";
+import SiteClockNote from "../ui/SiteClockNote";
+import MissedCheckOut from "./MissedCheckOut";
 import PunchTimes from "./PunchTimes";
+import { useIsShortWindow } from "./useIsShortWindow";
 
 const KINDS = Object.keys(PUNCH);
 
-// In a shorter window the times would push the button out of sight.
-const ROOMY_HEIGHT = 740;
+const closingText = ({ date, localClosesAt }) =>
+  localClosesAt.startsWith(date)
+    ? t("today.closesAt", { time: formatClock(localClosesAt) })
+    : t("today.closesOn", { when: formatLocalAt(localClosesAt) });
 
-function closingText({ date, closesAt }) {
-  const sameDate = dayOf(new Date(closesAt)) === date;
-  return `Closes ${sameDate ? `at ${formatTime(closesAt)}` : formatDateTime(closesAt)}`;
-}
+const workedText = ({ checkIn, checkOut }) =>
+  t("today.worked", {
+    duration: formatMinutes(minutesBetween(Date.parse(checkIn.at), Date.parse(checkOut.at))),
+  });
 
 export default function TodayCard({ day, onPunch }) {
   const online = useOnline();
-  const { state, checkIn, checkOut, missedCheckOut } = day;
-  const nextKind = KINDS.find((kind) => !punchRefusal(kind, state));
-  const buttonFirst = useWindowDimensions().height < ROOMY_HEIGHT && Boolean(nextKind);
+  const { state, shift, missedCheckOut } = day;
+  const nextKind = KINDS.find((kind) => PUNCH[kind].from === state);
+  const buttonFirst = useIsShortWindow() && Boolean(nextKind);
 
   return (
-    <View style={surfaces.card}>
-      <View style={surfaces.titleRow}>
-        <View style={styles.titles}>
-          <Text role="heading" aria-level={2} style={textStyles.title}>
+    <View style={[surfaces.card, buttonFirst && surfaces.tight]}>
+      <View style={styles.heading}>
+        <View style={surfaces.titleRow}>
+          <Text role="heading" aria-level={2} style={[textStyles.title, styles.date]}>
             {formatLongDay(day.date)}
           </Text>
-          {state !== DAY_STATE.CLOSED && <Text style={textStyles.caption}>{closingText(day)}</Text>}
+          <EnumPill prefix="dayState" value={state} looks={DAY_STATE_LOOK} />
         </View>
-        <Pill label={DAY_STATE_LABEL[state]} {...DAY_STATE_LOOK[state]} />
+        {shift && (
+          <Text style={textStyles.secondary}>
+            {t("today.shift", { times: formatShift(shift) })}
+          </Text>
+        )}
       </View>
 
       {!buttonFirst && <PunchTimes day={day} />}
+      {day.checkOut && <Notice look="success" text={workedText(day)} />}
+      {state === DAY_STATE.CLOSED && <Notice look="locked" text={t("punch.refused.CLOSED")} />}
 
-      {state === DAY_STATE.NOT_STARTED && missedCheckOut && (
-        <Notice
-          look="warning"
-          text={`${formatLongDay(missedCheckOut)} closed without a check-out. Tell your supervisor. Checking in now starts a new day.`}
-        />
-      )}
-      {checkOut && (
-        <Notice
-          look="success"
-          text={`Time worked: ${formatMinutes(minutesWorked(checkIn.at, checkOut.at))}`}
-        />
-      )}
-      {state === DAY_STATE.CLOSED && <Notice look="locked" text={DAY_CLOSED_NOTE} />}
-
-      <View style={styles.buttons}>
+      <View style={surfaces.buttonRow}>
         {(nextKind ? [nextKind] : KINDS).map((kind) => (
           <Button
             key={kind}
-            label={PUNCH[kind].label}
+            label={t(`punch.${kind}`)}
             icon={PUNCH_LOOK[kind].icon}
             look={PUNCH_LOOK[kind].button}
             disabled={!nextKind || !online}
@@ -78,17 +74,19 @@ export default function TodayCard({ day, onPunch }) {
         ))}
       </View>
       {nextKind && !online && (
-        <Text style={textStyles.secondary}>
-          {`Connect to ${PUNCH[nextKind].label.toLowerCase()}. Nothing can be recorded offline.`}
-        </Text>
+        <Text style={textStyles.secondary}>{t("today.needsConnection")}</Text>
       )}
+      {missedCheckOut && <MissedCheckOut date={missedCheckOut} />}
       {buttonFirst && <PunchTimes day={day} />}
+
+      {nextKind && <Text style={textStyles.caption}>{closingText(day)}</Text>}
+      <SiteClockNote at={day.now} localAt={day.localNow} timeZone={day.timeZone} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  titles: { flexShrink: 1, gap: 2 },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  heading: { gap: space.xs },
+  date: { flexShrink: 1 },
   button: { flexGrow: 1 },
 });

@@ -1,18 +1,24 @@
 import { useEffect } from "react";
 
-import { refreshDay } from "../../store/attendance";
+import { serverNow } from "./useServerNow";
 
-// Also the pace of retries, while the phone's clock runs ahead or the server cannot be reached.
+// Also the pace of retries while the server cannot be reached.
 const SOONEST_MS = 30_000;
 const LATEST_MS = 60 * 60_000;
 
-/** Refreshes the day when it closes, and again when the next one begins. */
-export function useDayTurnover({ day, error }) {
+/**
+ * Refreshes the day when it closes, and when the next one begins. Returns whether the day at
+ * hand is over and the next is on its way.
+ */
+export function useDayTurnover({ data, fetchedAt, loading, refresh }) {
   useEffect(() => {
-    if (!day) return undefined;
-    const untilTurnover = Date.parse(day.closedAt ? day.nextDayAt : day.closesAt) - Date.now();
-    const wait = untilTurnover > 0 ? Math.min(untilTurnover + 1000, LATEST_MS) : SOONEST_MS;
-    const timer = setTimeout(refreshDay, wait);
+    if (!data || loading) return undefined;
+    const changes = data.closedAt ? [data.nextDayAt] : [data.closesAt, data.nextDayAt];
+    const untilChange = Math.min(...changes.map(Date.parse)) - serverNow({ data, fetchedAt });
+    const wait = untilChange > 0 ? Math.min(untilChange + 1000, LATEST_MS) : SOONEST_MS;
+    const timer = setTimeout(refresh, wait);
     return () => clearTimeout(timer);
-  }, [day, error]);
+  }, [data, fetchedAt, loading, refresh]);
+
+  return loading && serverNow({ data, fetchedAt }) >= Date.parse(data?.nextDayAt);
 }

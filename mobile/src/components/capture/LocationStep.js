@@ -1,52 +1,61 @@
-import { Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
-import { ACCESS, ADDRESS_UNAVAILABLE } from "../../constants/evidence";
+import { ACCESS } from "../../constants/evidence";
+import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
-import { formatCoordinates } from "../../utils/format";
-import Button from "../ui/Button";
+import { formatCoordinates, formatDistance } from "../../utils/format";
+import { t } from "../../utils/text";
 import Notice from "../ui/Notice";
-import { accuracyWarning, LOCATION_ADVICE } from "./advice";
+import RetryButton from "../ui/RetryButton";
+import { doubtAbout, LOCATION_ADVICE } from "./advice";
 import SettingsButton from "./SettingsButton";
 import Step from "./Step";
 
 const addressText = ({ address }) =>
-  address === undefined ? "Looking up the address…" : (address ?? ADDRESS_UNAVAILABLE);
+  address ?? t(address === null ? "capture.noAddress" : "capture.findingAddress");
 
-const accuracyText = ({ accuracyM }) =>
-  accuracyM > 0 ? `accuracy ${Math.ceil(accuracyM)} m` : "accuracy unknown";
+function positionText(fix) {
+  const coordinates = formatCoordinates(fix);
+  if (fix.accuracyM === 0) return coordinates;
+  return t("capture.position", { coordinates, distance: formatDistance(Math.ceil(fix.accuracyM)) });
+}
 
 export default function LocationStep({ step, locked, onRetry }) {
   const { busy, value: fix, failure } = step;
   const problem = failure ?? (fix?.approximate ? ACCESS.APPROXIMATE : null);
-  const advice = LOCATION_ADVICE[problem] ?? (fix && accuracyWarning(fix));
+  const doubt = fix && doubtAbout(fix);
+  const [advice, furtherAdvice] = [LOCATION_ADVICE[failure], doubt].filter(Boolean);
 
   return (
-    <Step title="Location" step={step}>
-      {busy && <Text style={textStyles.secondary}>Finding where you are…</Text>}
+    <Step title={t("capture.location")} step={step} isRough={Boolean(doubt)}>
+      {busy && <Text style={textStyles.secondary}>{t("capture.finding")}</Text>}
       {!busy && fix && (
         <View>
-          <Text style={textStyles.body}>{addressText(fix)}</Text>
-          <Text style={textStyles.secondary}>
-            {`${formatCoordinates(fix)} · ${accuracyText(fix)}`}
+          <Text numberOfLines={2} style={textStyles.body}>
+            {addressText(fix)}
           </Text>
+          <Text style={textStyles.caption}>{positionText(fix)}</Text>
         </View>
       )}
       {!busy && advice && (
         <>
-          <Notice look={fix ? "warning" : "error"} text={advice} />
-          <SettingsButton problem={problem} />
-          {problem !== ACCESS.APPROXIMATE && (
-            <Button
-              small
-              look="soft"
-              icon="refresh"
-              label="Try again"
-              disabled={locked}
-              onPress={onRetry}
-            />
-          )}
+          <Notice
+            look={fix ? "warning" : "error"}
+            text={t(advice)}
+            detail={furtherAdvice && t(furtherAdvice)}
+          />
+          <View style={surfaces.buttonRow}>
+            <SettingsButton problem={problem} style={styles.grow} />
+            {problem !== ACCESS.APPROXIMATE && (
+              <RetryButton disabled={locked} onPress={onRetry} style={styles.grow} />
+            )}
+          </View>
         </>
       )}
     </Step>
   );
 }
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+});

@@ -1,9 +1,11 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
-import { corners, space } from "../../constants/metrics";
+import { corners } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
+import { surfaces } from "../../constants/surfaces";
 import Viewfinder from "../../device/Viewfinder";
+import { t } from "../../utils/text";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
 import { PHOTO_ADVICE } from "./advice";
@@ -15,14 +17,14 @@ export default function PhotoStep({ step, viewfinder, locked, onShoot }) {
 
   if (viewfinder) {
     return (
-      <Step title="Photo" step={step}>
+      <Step title={t("capture.photo")} step={step}>
         <Viewfinder video={viewfinder.video} />
-        <View style={styles.row}>
-          <Button small look="quiet" label="Close camera" onPress={viewfinder.cancel} />
+        <View style={surfaces.buttonRow}>
+          <Button small look="quiet" label={t("capture.closeCamera")} onPress={viewfinder.cancel} />
           <Button
             small
             icon="camera"
-            label="Capture"
+            label={t("capture.shutter")}
             disabled={!viewfinder.capture}
             onPress={viewfinder.capture}
             style={styles.grow}
@@ -33,24 +35,24 @@ export default function PhotoStep({ step, viewfinder, locked, onShoot }) {
   }
 
   return (
-    <Step title="Photo" step={step}>
-      <Notice text={PHOTO_ADVICE[failure]} />
-      <SettingsButton problem={failure} />
-      <View style={styles.row}>
+    <Step title={t("capture.photo")} step={step}>
+      {failure && <Notice look={photo ? "warning" : "error"} text={t(PHOTO_ADVICE[failure])} />}
+      <View style={surfaces.buttonRow}>
         {photo && (
           <Image
             accessible
-            accessibilityLabel="Your photo"
+            accessibilityLabel={t("capture.yourPhoto")}
             cachePolicy="none"
             source={{ uri: `data:image/jpeg;base64,${photo.base64}` }}
             style={styles.thumbnail}
           />
         )}
+        <SettingsButton problem={failure} style={styles.grow} />
         <Button
           small={Boolean(photo)}
           look={photo ? "soft" : "primary"}
           icon="camera"
-          label={photo ? "Retake" : "Take photo"}
+          label={t(photo ? "capture.retake" : "capture.takePhoto")}
           disabled={busy || locked}
           onPress={onShoot}
           style={styles.grow}
@@ -61,7 +63,6 @@ export default function PhotoStep({ step, viewfinder, locked, onShoot }) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "center", flexDirection: "row", flexWrap: "wrap", gap: space.md },
   grow: { flexGrow: 1 },
-  thumbnail: { backgroundColor: palette.well, borderRadius: corners.input, height: 88, width: 88 },
+  thumbnail: { backgroundColor: palette.well, borderRadius: corners.input, height: 72, width: 72 },
 });

@@ -6,17 +6,24 @@ import { STEP_LOOK } from "../../constants/statusLooks";
 import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
 import { stepStatus } from "../../utils/captureMachine";
-import Pill from "../ui/Pill";
+import EnumPill from "../ui/EnumPill";
 
-export default function Step({ title, step, children }) {
+function shownStatus(step, isRough) {
+  const status = stepStatus(step);
+  if (status !== "done") return status;
+  if (step.failure) return "kept";
+  return isRough ? "rough" : status;
+}
+
+export default function Step({ title, step, isRough, children }) {
   return (
-    <View role="group" aria-label={title} style={surfaces.outlined}>
+    <View role="group" aria-label={title} style={[surfaces.outlined, styles.step]}>
       <View style={surfaces.titleRow}>
         <View style={styles.title}>
           <Text style={textStyles.cardTitle}>{title}</Text>
           {step.busy && <ActivityIndicator color={palette.navy} aria-hidden />}
         </View>
-        <Pill {...STEP_LOOK[stepStatus(step)]} />
+        <EnumPill prefix="step" value={shownStatus(step, isRough)} looks={STEP_LOOK} />
       </View>
       {children}
     </View>
@@ -24,5 +31,6 @@ export default function Step({ title, step, children }) {
 }
 
 const styles = StyleSheet.create({
+  step: { padding: space.md },
   title: { alignItems: "center", flexDirection: "row", gap: space.sm },
 });

@@ -1,38 +1,47 @@
-// What to tell the operator about each piece of evidence that could not be had.
+// What to tell the operator about a piece of evidence, as messages.
+import { message, PLACE, placeOf } from "@oag/rules";
+
 import { ACCESS, FAILURE, GOOD_ACCURACY_M } from "../../constants/evidence";
 import { SETTINGS_HINT } from "../../device/settings";
 import { isPoorFix } from "../../utils/captureMachine";
+import { formatDistance } from "../../utils/format";
 
-const insecurePage = (what) =>
-  `This page is not secure, so the browser will not share the ${what}. Open the app at its https:// address.`;
+const inSettings = (key) => message(key, { remedy: message(SETTINGS_HINT) });
 
 export const LOCATION_ADVICE = {
-  [ACCESS.DENIED]: `Your location shows where you were at this time, so the app needs it. ${SETTINGS_HINT}`,
-  [ACCESS.SERVICES_OFF]:
-    "Location is switched off on this phone. Switch it on in settings, then come back.",
-  [ACCESS.APPROXIMATE]:
-    "Only approximate location is allowed. Switch on precise location in settings, or confirm with this one.",
-  [ACCESS.INSECURE_PAGE]: insecurePage("location"),
-  [FAILURE.TIMEOUT]: "No location was found in time. Move outdoors or near a window and try again.",
-  [FAILURE.UNAVAILABLE]:
-    "The location could not be read. Check that it is switched on and try again.",
+  [ACCESS.DENIED]: inSettings("capture.locationDenied"),
+  [ACCESS.UNASKED]: message("capture.locationUnasked"),
+  [ACCESS.SERVICES_OFF]: message("capture.locationOff"),
+  [ACCESS.INSECURE_PAGE]: message("capture.insecurePage"),
+  [FAILURE.TIMEOUT]: message("capture.locationTimeout"),
+  [FAILURE.UNAVAILABLE]: message("capture.locationFailed"),
 };
 
 export const PHOTO_ADVICE = {
-  [ACCESS.DENIED]: `Your photo shows that you were there, so the app needs the camera. ${SETTINGS_HINT}`,
-  [ACCESS.INSECURE_PAGE]: insecurePage("camera"),
-  [FAILURE.UNAVAILABLE]: "The camera did not work. Close other apps that use it and try again.",
-  [FAILURE.EXPIRED]: "The photo is more than five minutes old. Take a new one.",
+  [ACCESS.DENIED]: inSettings("capture.cameraDenied"),
+  [ACCESS.STORAGE_DENIED]: inSettings("capture.storageDenied"),
+  [ACCESS.INSECURE_PAGE]: message("capture.insecurePage"),
+  [FAILURE.UNAVAILABLE]: message("capture.cameraFailed"),
+  [FAILURE.STUCK]: message("capture.cameraFailed"),
+  [FAILURE.EXPIRED]: message("capture.photoExpired"),
+  [FAILURE.INTERRUPTED]: message("capture.interrupted"),
 };
 
-export function accuracyWarning(fix) {
+export function doubtAbout(fix) {
+  if (fix.approximate) return message("capture.approximate");
   if (!isPoorFix(fix)) return null;
-  const doubt =
-    fix.accuracyM === 0
-      ? "The accuracy of this location is unknown."
-      : `This location may be off by more than ${GOOD_ACCURACY_M}\u00A0m.`;
-  return `${doubt} Try again outdoors, or confirm with this one.`;
+  return fix.accuracyM === 0
+    ? message("capture.unknownAccuracy")
+    : message("capture.roughFix", { distance: formatDistance(GOOD_ACCURACY_M) });
 }
 
-export const missingLine = (steps) =>
-  steps.length > 0 ? `Still needed: ${steps.join(" and ")}` : null;
+export function boundaryWarning(fix, boundary) {
+  const { place, distanceM } = placeOf(fix, boundary);
+  if (place !== PLACE.OUTSIDE) return null;
+  return message("capture.outside", { distance: formatDistance(distanceM), site: boundary.site });
+}
+
+export function stillNeeded(steps) {
+  if (steps.length === 0) return null;
+  return message(steps.length === 1 ? `capture.needs.${steps[0]}` : "capture.needsBoth");
+}

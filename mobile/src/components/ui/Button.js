@@ -11,6 +11,7 @@ const LOOKS = {
   danger: { color: palette.onNavy, backgroundColor: palette.checkOut },
   soft: { color: palette.navy, backgroundColor: palette.tint },
   quiet: { color: palette.secondary, backgroundColor: palette.well },
+  onTint: { color: palette.navy, backgroundColor: palette.card },
   attention: tones.orange,
   disabled: { color: palette.muted, backgroundColor: palette.border },
 };
@@ -50,10 +51,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     gap: space.sm,
     justifyContent: "center",
+    maxWidth: "100%",
     minHeight: 54,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
   small: { minHeight: TOUCH_TARGET },
-  label: { flexShrink: 1, textAlign: "center" },
+  label: { flexShrink: 1, minWidth: 0, textAlign: "center" },
 });

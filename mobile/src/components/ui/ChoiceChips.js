@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   chosen: { backgroundColor: palette.navy, borderColor: palette.navy },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

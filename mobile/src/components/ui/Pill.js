@@ -22,5 +22,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: 6,
   },
-  label: { flexShrink: 1, fontSize: 12, fontWeight: "800" },
+  label: { flexShrink: 1, fontSize: 12, fontWeight: "800", minWidth: 0 },
 });

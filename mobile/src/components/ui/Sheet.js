@@ -1,42 +1,52 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
-import { Platform, StyleSheet, Text, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { corners, space } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
+import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
+import { PHASE } from "../../store/submissions";
 import { hideToast } from "../../store/toast";
 import { t } from "../../utils/text";
+import SubmissionStatus from "../submissions/SubmissionStatus";
 import Button from "./Button";
 import Icon from "./Icon";
 import KeyboardSafeView from "./KeyboardSafeView";
+import OfflineNotice from "./OfflineNotice";
 import Scroller from "./Scroller";
 import Tappable from "./Tappable";
 import { useLeaveOnSuccess } from "./useLeaveOnSuccess";
 
+// With large text, the notes alone could push the buttons off the screen.
+const NOTES_SHARE = 0.4;
+
+// Leaving does not call back a request that is already on its way, so it is no "Cancel".
+const isUnsettled = (submission) => [PHASE.SLOW, PHASE.UNKNOWN].includes(submission?.phase);
+
 /**
- * A dialog screen. It cannot be left while `locked`. Given a `success` message, it closes and
- * toasts that. `notes` stay in sight above the buttons. A `tall` sheet keeps still as it fills.
+ * A dialog screen. Given a `submission`, it shows how that is going and closes once it is saved.
+ * `notes` stay in sight above the buttons. A `tall` sheet keeps still as it fills. `action` and
+ * `secondAction` are Buttons' props, and `scroller` the scroll view's.
  */
 export default function Sheet({
   icon,
   title,
   action,
   secondAction,
+  submission,
   notes,
-  success,
   tall,
-  scrollRef,
-  cancelLabel = t("common.cancel"),
-  locked = Boolean(action?.busy),
+  scroller,
   children,
 }) {
+  const { height } = useWindowDimensions();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
   const close = () => navigation.goBack();
-  useLeaveOnSuccess(locked, success);
+  const held = useLeaveOnSuccess(submission);
 
   useEffect(() => {
     // An earlier success must not seem to be this dialog's.
@@ -68,19 +78,26 @@ export default function Sheet({
             {title}
           </Text>
         </View>
-        <Scroller ref={scrollRef}>{children}</Scroller>
+        <Scroller {...scroller}>{children}</Scroller>
         <View style={styles.footer}>
-          {notes}
-          <View style={styles.buttons}>
+          <ScrollView
+            style={{ maxHeight: height * NOTES_SHARE }}
+            contentContainerStyle={styles.notes}
+          >
+            {submission && <OfflineNotice />}
+            {submission && <SubmissionStatus submission={submission} />}
+            {notes}
+          </ScrollView>
+          <View style={surfaces.buttonRow}>
             <Button
-              label={cancelLabel}
+              label={t(isUnsettled(submission) ? "common.close" : "common.cancel")}
               look="quiet"
-              disabled={locked}
+              disabled={held}
               onPress={close}
               style={styles.cancel}
             />
             {secondAction && <Button {...secondAction} style={styles.action} />}
-            {action && <Button {...action} style={styles.action} />}
+            {action && <Button busy={submission?.busy} {...action} style={styles.action} />}
           </View>
         </View>
       </View>
@@ -122,9 +139,9 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     gap: space.sm,
     paddingHorizontal: space.gutter,
-    paddingTop: space.md,
+    paddingTop: space.sm,
   },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  notes: { gap: space.sm },
   cancel: { flexGrow: 1, flexShrink: 1 },
   action: { flexGrow: 3, flexShrink: 1 },
 });

@@ -1,17 +1,21 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
 
-import { showToast } from "../../store/toast";
+import { PHASE } from "../../store/submissions";
 
-/** Holds the screen open while `busy`. Given a `success` message, leaves it and toasts that. */
-export function useLeaveOnSuccess(busy, success) {
+/**
+ * Leaves the screen once `submission` is saved, and holds it open while the answer is about to
+ * come. Returns whether it is held.
+ */
+export function useLeaveOnSuccess({ phase, saved } = {}) {
   const navigation = useNavigation();
-  usePreventRemove(busy, () => {});
+  const held = phase === PHASE.SENDING;
+  usePreventRemove(held, () => {});
 
-  // From an effect, since the guard above lifts only after the render that ends `busy`.
+  // From an effect, since the guard above lifts only after the render that ends the wait.
   useEffect(() => {
-    if (!success) return;
-    navigation.goBack();
-    showToast(success);
-  }, [navigation, success]);
+    if (saved) navigation.goBack();
+  }, [navigation, saved]);
+
+  return held;
 }

@@ -1,59 +1,55 @@
-import { PUNCH } from "@oag/rules";
 import { useEffect, useRef, useState } from "react";
-import { Text } from "react-native";
 import { useStore } from "zustand";
 
-import { missingLine } from "../../components/capture/advice";
+import { useServerNow } from "../../components/attendance/useServerNow";
+import CaptureNotes from "../../components/capture/CaptureNotes";
 import LocationStep from "../../components/capture/LocationStep";
 import PhotoStep from "../../components/capture/PhotoStep";
-import Notice from "../../components/ui/Notice";
-import OfflineNotice from "../../components/ui/OfflineNotice";
 import Sheet from "../../components/ui/Sheet";
 import { PUNCH_LOOK } from "../../constants/statusLooks";
-import { textStyles } from "../../constants/textStyles";
+import { punching, slotOf, today } from "../../store/attendance";
 import { createCapture } from "../../store/capture";
 import { useOnline } from "../../store/connection";
-import { canConfirm, missingSteps } from "../../utils/captureMachine";
+import { useResource } from "../../store/reads";
+import { useSubmission } from "../../store/submissions";
+import { canConfirm } from "../../utils/captureMachine";
+import { t } from "../../utils/text";
 
 export default function CaptureDialog({ route }) {
-  const { kind, photo } = route.params;
+  const { kind, date, photoStep } = route.params;
   const online = useOnline();
-  const [capture] = useState(() => createCapture(kind, photo));
+  const workday = useResource(today, undefined, { enabled: false });
+  const now = useServerNow(workday);
+  const submission = useSubmission(punching, slotOf({ kind, date }));
+  const [capture] = useState(() => createCapture({ kind, date }, photoStep));
   const { machine, viewfinder } = useStore(capture.store);
-  const { phase, message } = machine;
-  const locked = phase !== "collecting";
-  const missing = missingLine(missingSteps(machine));
+  const locked = machine.phase !== "collecting" || submission.busy;
   const scroller = useRef(null);
 
   useEffect(() => capture.open(), [capture]);
 
-  useEffect(() => {
-    if (viewfinder) scroller.current.scrollToEnd({ animated: false });
-  }, [viewfinder]);
+  // On a small phone, advice about the location would push the camera out of sight.
+  function showStepInHand() {
+    const { value, failure } = machine.photo;
+    if (!value || failure || viewfinder) scroller.current.scrollToEnd({ animated: false });
+    else if (!machine.location.value) scroller.current.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <Sheet
       icon={PUNCH_LOOK[kind].icon}
-      title={PUNCH[kind].label}
-      scrollRef={scroller}
-      success={phase === "saved" && message}
+      title={t(`punch.${kind}`)}
+      submission={submission}
+      scroller={{ ref: scroller, onLayout: showStepInHand, onContentSizeChange: showStepInHand }}
       action={{
-        label: "Confirm",
+        label: t("common.confirm"),
         look: PUNCH_LOOK[kind].button,
-        busy: phase === "sending",
         disabled: !online || !canConfirm(machine),
         onPress: capture.confirm,
       }}
       notes={
-        <>
-          <OfflineNotice action="confirm" />
-          {online && phase !== "saved" && <Notice text={message} />}
-          {missing && (
-            <Text aria-live="polite" style={textStyles.secondary}>
-              {missing}
-            </Text>
-          )}
-        </>
+        machine.phase !== "refused" &&
+        workday.data && <CaptureNotes kind={kind} machine={machine} day={workday.data} now={now} />
       }
     >
       <LocationStep step={machine.location} locked={locked} onRetry={capture.locate} />

@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@oag/rules";
 import { useEffect } from "react";
 import { RefreshControl } from "react-native";
 
@@ -5,41 +6,59 @@ import HomePage from "../../components/account/HomePage";
 import OperatorCard from "../../components/attendance/OperatorCard";
 import TodayCard from "../../components/attendance/TodayCard";
 import { useDayTurnover } from "../../components/attendance/useDayTurnover";
+import { serverNow } from "../../components/attendance/useServerNow";
 import NotLoaded from "../../components/ui/NotLoaded";
 import Scroller from "../../components/ui/Scroller";
 import StaleNotice from "../../components/ui/StaleNotice";
-import { useRefresh } from "../../components/ui/useRefresh";
-import { refreshDay, useAttendance } from "../../store/attendance";
+import { today } from "../../store/attendance";
 import { takeInterruptedCapture } from "../../store/interruptedCapture";
+import { markStale, TOPIC, useResource } from "../../store/reads";
 import { refreshProfile, useSession } from "../../store/session";
+import { t } from "../../utils/text";
+
+// For this long after a check-in that got no check-out, the person may only now be leaving.
+const MAY_BE_LEAVING_MS = 20 * HOUR_MS;
 
 export default function WorkdayScreen({ navigation }) {
   const user = useSession((state) => state.user);
-  const { day, fetchedAt, error, turningOver } = useAttendance();
-  const { refreshing, onRefresh: refreshDayByHand } = useRefresh(refreshDay);
-  useDayTurnover({ day, error });
+  const workday = useResource(today);
+  const { data: day, fetchedAt, error, pull } = workday;
+  const turningOver = useDayTurnover(workday);
 
   useEffect(() => {
-    takeInterruptedCapture().then((capture) => capture && navigation.navigate("Capture", capture));
+    takeInterruptedCapture().then((capture) => {
+      if (capture && navigation.isFocused()) navigation.navigate("Capture", capture);
+    });
   }, [navigation]);
 
   function onRefresh() {
     refreshProfile();
-    refreshDayByHand();
+    markStale(TOPIC.DAYS, TOPIC.CORRECTIONS);
+    pull.onRefresh();
+  }
+
+  function startPunch(kind) {
+    const { date, missedCheckOut, missedCheckIn } = day;
+    const sinceMissed = serverNow(workday) - Date.parse(missedCheckIn?.at);
+    if (kind === "checkIn" && sinceMissed <= MAY_BE_LEAVING_MS) {
+      navigation.navigate("StartingOrLeaving", { date, missedCheckOut, missedCheckIn });
+    } else {
+      navigation.navigate("Capture", { kind, date });
+    }
   }
 
   return (
-    <HomePage title="Attendance" onRefresh={onRefresh}>
+    <HomePage title={t("tab.attendance")} onRefresh={onRefresh}>
       <Scroller
         testID="workday-page"
-        refreshControl={<RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
+        refreshControl={<RefreshControl refreshing={pull.refreshing} onRefresh={onRefresh} />}
       >
         {day && <StaleNotice fetchedAt={fetchedAt} error={error} onRetry={onRefresh} />}
         {user?.name && <OperatorCard user={user} />}
         {day && !turningOver ? (
-          <TodayCard day={day} onPunch={(kind) => navigation.navigate("Capture", { kind })} />
+          <TodayCard day={day} onPunch={startPunch} />
         ) : (
-          <NotLoaded what="today's attendance" error={error} onRetry={onRefresh} />
+          <NotLoaded error={error} onRetry={onRefresh} />
         )}
       </Scroller>
     </HomePage>
