@@ -1,5 +1,6 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { I18nManager, Platform, Settings } from "react-native";
+
+import { keyValue } from "./keyValue";
 
 /** The person's languages, best first, as tags such as hi_IN or ta-IN. */
 export const preferredLanguages = () =>
@@ -8,7 +9,7 @@ export const preferredLanguages = () =>
     : [I18nManager.getConstants().localeIdentifier ?? ""];
 
 /** Outlives a sign-out. */
-export const lastingStorage = AsyncStorage;
+export const lastingStorage = keyValue;
 
 // A phone's screen reader picks its voice by the script.
 export function declareLanguage() {}

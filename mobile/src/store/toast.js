@@ -1,6 +1,6 @@
-import { create } from "zustand";
+import { accountStore } from "./account";
 
-export const useToast = create(() => ({ toast: null }));
+export const useToast = accountStore({ toast: null });
 
 // A new object each time, so that the same message shown twice restarts its timer.
 export const showToast = (message) => useToast.setState({ toast: { message } });

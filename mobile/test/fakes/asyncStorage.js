@@ -19,5 +19,6 @@ export default {
   }),
   setItem: operation((key, value) => device.storage.set(key, value)),
   removeItem: operation((key) => device.storage.delete(key)),
+  getAllKeys: operation(() => [...device.storage.keys()]),
   multiRemove: operation((keys) => keys.forEach((key) => device.storage.delete(key))),
 };

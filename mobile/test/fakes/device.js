@@ -1,4 +1,5 @@
 // The state of the phone that the fakes in this folder act on. Tests set and read it.
+import { AppState, I18nManager, Settings } from "react-native";
 
 const newDevice = () => ({
   storage: new Map(),
@@ -41,18 +42,29 @@ const newDevice = () => ({
   files: new Map(),
   unreleasedImages: 0,
 
+  reloads: 0,
   logged: [],
 });
 
 export const device = newDevice();
 
-export const resetDevice = () => Object.assign(device, newDevice());
+export function resetDevice() {
+  Object.assign(device, newDevice());
+  AppState.currentState = "active";
+  Settings.get = (name) => (name === "AppleLanguages" ? device.languages : null);
+  I18nManager.getConstants = () => ({
+    isRTL: false,
+    localeIdentifier: device.languages[0].replace("-", "_"),
+  });
+  globalThis.expo.reloadAppAsync = async () => void (device.reloads += 1);
+}
 
 export const never = () => new Promise(() => {});
 
 export const after = (ms) => (ms ? new Promise((resolve) => setTimeout(resolve, ms)) : null);
 
 export function setAppState(state) {
+  AppState.currentState = state;
   device.inBackground = state !== "active";
   [...device.appStateListeners].forEach((listener) => listener(state));
 }

@@ -46,7 +46,8 @@ export default function Sheet({
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
   const close = () => navigation.goBack();
-  const held = useLeaveOnSuccess(submission);
+  const held = submission?.phase === PHASE.SENDING;
+  useLeaveOnSuccess(held, submission?.saved);
 
   useEffect(() => {
     // An earlier success must not seem to be this dialog's.

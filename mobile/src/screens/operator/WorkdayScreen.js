@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { RefreshControl } from "react-native";
 
 import HomePage from "../../components/account/HomePage";
+import TemporaryPasswordLink from "../../components/account/TemporaryPasswordLink";
 import OperatorCard from "../../components/attendance/OperatorCard";
 import TodayCard from "../../components/attendance/TodayCard";
 import { useDayTurnover } from "../../components/attendance/useDayTurnover";
@@ -60,6 +61,7 @@ export default function WorkdayScreen({ navigation }) {
         ) : (
           <NotLoaded error={error} onRetry={onRefresh} />
         )}
+        <TemporaryPasswordLink />
       </Scroller>
     </HomePage>
   );
