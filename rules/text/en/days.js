@@ -27,8 +27,7 @@ export default {
   "day.noPunches": "No punches",
   "day.checkIn": "Check-in",
   "day.checkOut": "Check-out",
-  "day.accuracy": "{coordinates} (±{distance})",
-  "day.distance": "{distance} from the site",
+  "day.distance": "{distance} from its centre",
   "day.corrections": "Corrections",
   "day.complain": "Complain about this day",
   "day.recent": "Recent days",
@@ -54,6 +53,7 @@ export default {
 
   "team.previousDay": "Previous day",
   "team.nextDay": "Next day",
+  "team.backToToday": "Back to today",
   "team.search": "Search by name or ID",
   "team.count": "{group}: {count}",
   "team.empty": "Nobody in your team on this day",

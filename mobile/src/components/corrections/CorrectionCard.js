@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, Text } from "react-native";
+
+import { space } from "../../constants/metrics";
+import { surfaces } from "../../constants/surfaces";
+import { textStyles } from "../../constants/textStyles";
+import { t } from "../../utils/text";
+import Periods from "../days/Periods";
+import Tappable from "../ui/Tappable";
+import CorrectionHistory, { nameIn } from "./CorrectionHistory";
+import CorrectionSummary from "./CorrectionSummary";
+
+/** Opens its request. It ends with the latest remark, or `inFull` with the whole history. */
+export default function CorrectionCard({ correction, showPerson = false, inFull = false }) {
+  const { navigate } = useNavigation();
+  const { periods, reason, history } = correction;
+  const latest = history.at(-1);
+
+  return (
+    <Tappable
+      testID="correction-card"
+      onPress={() => navigate("Request", { correction })}
+      style={[surfaces.outlined, styles.card]}
+    >
+      <CorrectionSummary correction={correction} showPerson={showPerson} />
+      {periods?.length > 0 && <Periods periods={periods} />}
+      <Text numberOfLines={inFull ? undefined : 2} style={textStyles.secondary}>
+        {reason}
+      </Text>
+      {inFull && <CorrectionHistory history={history} />}
+      {!inFull && latest.remark && (
+        <Text style={textStyles.body}>
+          {t("request.remarkBy", { name: nameIn(latest), remark: latest.remark })}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+});

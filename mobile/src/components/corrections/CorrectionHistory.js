@@ -1,0 +1,39 @@
+import { CORRECTION_STATUS } from "@oag/rules";
+import { StyleSheet, View } from "react-native";
+
+import { CORRECTION_STATUS_LOOK } from "../../constants/dayLooks";
+import { space } from "../../constants/metrics";
+import { lookOf } from "../../constants/statusLooks";
+import { labelOf, t } from "../../utils/text";
+import HistoryEntry from "../complaints/HistoryEntry";
+
+export const nameIn = ({ byName }) => byName ?? t("request.administrator");
+
+function titleOf({ status, afterPunch }) {
+  if (afterPunch) return t("request.undoneByPunch");
+  return status === CORRECTION_STATUS.PENDING
+    ? t("request.asked")
+    : labelOf("correctionStatus", status);
+}
+
+/** Who did what to a correction, when, and with what remark. */
+export default function CorrectionHistory({ history }) {
+  return (
+    <View role="list" style={styles.steps}>
+      {history.map((step, index) => (
+        <HistoryEntry
+          key={index}
+          title={titleOf(step)}
+          {...lookOf(CORRECTION_STATUS_LOOK, step.status)}
+          by={nameIn(step)}
+          at={step.at}
+          remark={step.remark}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { gap: space.md },
+});

@@ -1,0 +1,29 @@
+import { Image } from "expo-image";
+import { StyleSheet } from "react-native";
+
+import { corners } from "../../constants/metrics";
+import { usePhoto } from "../../store/photos";
+import Avatar from "../ui/Avatar";
+
+const SIZE = 48;
+
+/** A check-in's photo, for beside a name. Initials stand in while there is none to show. */
+export default function SmallPhoto({ photoRef, name }) {
+  const { uri } = usePhoto(photoRef, "small");
+  if (!uri) return <Avatar name={name} size={SIZE} />;
+  // Keyed, so that a recycled row never shows the last person's face.
+  return (
+    <Image
+      key={photoRef}
+      testID="small-photo"
+      source={uri}
+      alt=""
+      cachePolicy="none"
+      style={styles.photo}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { borderRadius: corners.round, height: SIZE, width: SIZE },
+});

@@ -1,0 +1,60 @@
+import { CORRECTION_STATUS, ERROR, message } from "@oag/rules";
+
+import { getCorrections, postCorrection, postDecision } from "../api/calls/days";
+import { clearDraft } from "./drafts";
+import { defineRecords, defineResource, markStale, TOPIC } from "./reads";
+import { defineSubmission } from "./submissions";
+
+const corrections = defineRecords("corrections");
+
+const isPending = ({ status }) => status === CORRECTION_STATUS.PENDING;
+
+export const correctionList = defineResource({
+  name: "correctionList",
+  fetch: (params, page) => getCorrections({ ...params, ...page }),
+  staleOn: [TOPIC.CORRECTIONS],
+  offline: "pinned",
+  paging: true,
+  records: corrections,
+  belongs: (correction, { status }) =>
+    status === "all" || (status === "pending") === isPending(correction),
+  refreshEveryMs: 60_000,
+});
+
+const CHANGED = [TOPIC.CORRECTIONS, TOPIC.DAYS];
+const OVERTAKEN = [ERROR.CORRECTION_CONFLICT, ERROR.MONTH_LOCKED, ERROR.NOT_FOUND];
+
+// Each input is `{draft, body}`, where `draft` names what the person typed for it.
+const correctionWrite = {
+  note: ({ draft }) => ({ draft }),
+  makesStale: CHANGED,
+  onSaved(correction, { note }) {
+    clearDraft(note.draft);
+    if (correction) corrections.put(correction);
+  },
+  onRefused(error) {
+    if (error.correction) corrections.put(error.correction);
+    if (OVERTAKEN.includes(error.code)) markStale(...CHANGED);
+  },
+};
+
+export const correcting = defineSubmission({
+  ...correctionWrite,
+  name: "correction",
+  label: message("correct.label"),
+  send: ({ body }, key) => postCorrection(body, key),
+  success(correction, { edited }) {
+    if (edited) return message("submission.earlierSaved");
+    return message(correction && isPending(correction) ? "correct.sent" : "correct.saved");
+  },
+});
+
+export const deciding = defineSubmission({
+  ...correctionWrite,
+  name: "decision",
+  label: message("request.decision"),
+  note: ({ draft, body }) => ({ draft, status: body.status }),
+  send: ({ id, body }, key) => postDecision(id, body, key),
+  success: (_correction, { note, edited }) =>
+    message(edited ? "submission.earlierSaved" : `request.done.${note.status}`),
+});
