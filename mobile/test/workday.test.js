@@ -1,3 +1,6 @@
+import { screen } from "@testing-library/react-native";
+
+import { device } from "./fakes/device";
 import { standIn } from "./standIns/api";
 import {
   addPunch,
@@ -30,12 +33,44 @@ test("shows the workday's date and closing time, and only the next punch", async
   seeNo("Check out");
 });
 
-test("warns of a missed check-out until the next check-in", async () => {
+test("a missed check-out stays in sight after the next check-in", async () => {
   addPunch(operator, "checkIn", DAY);
   await launchAs(operator);
-  see(/^Tuesday, Jan 5, 2027 closed without a check-out.*starts a new day/);
   await punch("Check in");
-  seeNo(/without a check-out/);
+  ["In Progress", "Tue, Jan 5 has no check-out.", "Add the time you left"].forEach(see);
+});
+
+test("within 20 hours of that day's check-in, Check in first asks which it is", async () => {
+  addPunch(operator, "checkIn", 19 * 60 * MINUTE);
+  await launchAs(operator);
+  await tap("Check in");
+  see(/^You checked in on Jan 5, 2027, 01:02/);
+  await punch("Starting work");
+  see("In Progress");
+});
+
+test.each([
+  [{ latitude: 12.9748, accuracy: 10 }, 1],
+  [{ latitude: 12.9728, accuracy: 80 }, 0],
+  [{ latitude: 12.9716, accuracy: 10 }, 0],
+])("with a boundary, %j gets %i notices, and is never blocked", async (fix, count) => {
+  operator.boundary = { site: "North Yard", lat: 12.9716, lng: 77.5946, radiusM: 100 };
+  device.fixes = [fix];
+  await launchAs(operator);
+  await tap("Check in");
+  const notice = /^You are 356\sm from North Yard.*supervisor will see/;
+  expect(screen.queryAllByText(notice)).toHaveLength(count);
+  await tap("Take photo");
+  await tap("Confirm");
+  see("In Progress");
+});
+
+test("a state from a newer server is shown as unknown, and offers no punch", async () => {
+  const day = standIn.backend.today(operator);
+  standIn.backend.today = () => ({ ...day, state: "ON_BREAK" });
+  await launchAs(operator);
+  see("Unknown");
+  expect(button("Check in")).toBeDisabled();
 });
 
 test.each([
@@ -65,7 +100,7 @@ test("offline, shows the cached day under its own date with the button disabled"
   jest.setSystemTime(Date.now() + DAY);
   await launch();
   see("Wednesday, Jan 6, 2027");
-  see(/^You are offline\. Last updated Jan 6, 2027, 08:02/);
+  ["You are offline", /^Last updated Jan 6, 2027, 08:02/].forEach(see);
   expect(button("Check in")).toBeDisabled();
 });
 
@@ -83,7 +118,7 @@ test("yesterday's record does not pass for today's while a slow answer is awaite
 test("a failed first load offers no punch, only another try", async () => {
   standIn.upset("getToday", { refuse: "UNAVAILABLE" });
   await launchAs(operator);
-  see("Could not load today's attendance");
+  see("Could not load this");
   seeNo("Check in");
   await tap("Try again");
   see("Not Started");

@@ -5,7 +5,7 @@ import { EVIDENCE_MAX_AGE_MS } from "../constants/evidence";
 import { takePhoto } from "../device/camera";
 import { readFix } from "../device/location";
 import { canConfirm } from "../utils/captureMachine";
-import { createPunchSender } from "./attendance";
+import { punching } from "./attendance";
 import { createCapture } from "./capture";
 
 jest.mock("../device/camera", () => ({
@@ -13,7 +13,7 @@ jest.mock("../device/camera", () => ({
   takePhoto: jest.fn(),
 }));
 jest.mock("../device/location", () => ({ readFix: jest.fn() }));
-jest.mock("./attendance", () => ({ createPunchSender: jest.fn() }));
+jest.mock("./attendance", () => ({ punching: {}, slotOf: () => "slot" }));
 
 const event = fc.oneof(
   { weight: 5, arbitrary: fc.constantFrom("shoot", "confirm", "fixArrives", "photoArrives") },
@@ -31,9 +31,9 @@ function holdCalls(mock) {
 
 async function play(steps) {
   const send = jest.fn();
-  createPunchSender.mockReturnValue(send);
+  punching.submit = send;
   const [fixes, photos, requests] = [readFix, takePhoto, send].map(holdCalls);
-  const capture = createCapture("checkIn");
+  const capture = createCapture({ kind: "checkIn", date: "2027-01-06" });
   const close = capture.open();
   let saved = false;
 
@@ -45,11 +45,11 @@ async function play(steps) {
     photoArrives: () => photos.pop()?.resolve({ base64: Date.now(), takenAt: Date.now() }),
     cancelPhoto: () => photos.pop()?.resolve(null),
     cameraFails: () => photos.pop()?.reject(new Error("No camera")),
-    sendFails: () => requests.pop()?.reject({ explanation: "No connection" }),
-    refused: () => requests.pop()?.reject({ code: "WRONG_STATE" }),
+    sendFails: () => requests.pop()?.resolve({ phase: "NOT_SENT" }),
+    refused: () => requests.pop()?.resolve({ phase: "REFUSED", error: { code: "WRONG_STATE" } }),
     sendSucceeds() {
       saved ||= requests.length > 0;
-      requests.pop()?.resolve({ punch: { at: Date.now() } });
+      requests.pop()?.resolve({ phase: "SAVED" });
     },
     minutesPass: () => jest.advanceTimersByTime(2 * 60_000),
     phoneSleeps: () => jest.setSystemTime(Date.now() + 4 * 60_000),
