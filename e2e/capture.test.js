@@ -3,12 +3,15 @@ import { test } from "node:test";
 import sharp from "sharp";
 import { accepted } from "../server/testing/client.js";
 import { INSECURE_HOST } from "./support/chromium.js";
+import { POSITION } from "./support/phone.js";
 import { describeInChromium } from "./support/suite.js";
 
 describeInChromium("The capture dialog in Chromium", (app) => {
-  async function inDialog(t, options) {
+  /** `alterBrowser` runs in the page before the dialog opens. */
+  async function inDialog(t, options, alterBrowser = () => {}) {
     const { operator, site } = await app.addTeam();
     const phone = await app.signedIn(t, operator, options);
+    await phone.page.evaluate(alterBrowser);
     await phone.tap("Check in");
     return { phone, operator, site };
   }
@@ -18,7 +21,7 @@ describeInChromium("The capture dialog in Chromium", (app) => {
 
   test("denied permissions are explained, and the dialog goes on once they are given", async (t) => {
     const { phone } = await inDialog(t, { permissions: [] });
-    await phone.see(/where you were.*site's settings/);
+    await phone.see(/needs your location.*site's settings/);
     await phone.tap("Take photo");
     await phone.see(/needs the camera.*site's settings/);
     assert.ok(await phone.button("Confirm").isDisabled());
@@ -32,10 +35,57 @@ describeInChromium("The capture dialog in Chromium", (app) => {
 
   test("a page that is not secure says why it has no camera or location", async (t) => {
     const { phone } = await inDialog(t, { url: app.url.replace("127.0.0.1", INSECURE_HOST) });
-    await phone.see(/not secure.*location/);
     await phone.tap("Take photo");
-    await phone.see(/not secure.*camera/);
+    for (const step of ["Location", "Photo"])
+      await phone
+        .field(step)
+        .getByText(/not secure/)
+        .waitFor();
     assert.ok(await phone.button("Confirm").isDisabled());
+  });
+
+  test("a browser without the Permissions API checks in", async (t) => {
+    const { phone } = await inDialog(t, {}, () => delete Navigator.prototype.permissions);
+    await phone.takePhoto();
+    await phone.tap("Confirm");
+    await phone.see("In Progress");
+  });
+
+  test("an unanswered location prompt does not hold up the camera", async (t) => {
+    const { phone } = await inDialog(t, {}, () => {
+      navigator.geolocation.getCurrentPosition = () => {};
+    });
+    await phone.takePhoto();
+    await phone.see("Still needed: location");
+  });
+
+  test("an unanswered camera prompt can be left and tried again", async (t) => {
+    const { phone } = await inDialog(t, {}, () => {
+      navigator.mediaDevices.getUserMedia = () =>
+        new Promise(() => delete navigator.mediaDevices.getUserMedia);
+    });
+    await phone.tap("Take photo");
+    await phone.tap("Close camera");
+    await phone.takePhoto();
+  });
+
+  test("at 360 by 640 no warning pushes the camera out of sight", async (t) => {
+    const { operator, site } = await app.addTeam();
+    await app.oag("site", "set", site, "--at", "13.2,77.6");
+    const phone = await app.signedIn(t, operator, {
+      viewport: { width: 360, height: 640 },
+      geolocation: { ...POSITION, accuracy: 240 },
+      permissions: ["geolocation"],
+    });
+    await phone.tap("Check in");
+    const warnings = [/off by more than/, /^You are 25.\d\skm from Yard.*supervisor will see/];
+    for (const inSight of [...warnings, "Take photo"]) {
+      assert.ok(await phone.isInSight(phone.text(inSight)), String(inSight));
+    }
+    await phone.tap("Take photo");
+    for (const inSight of [/needs the camera/, "Take photo"]) {
+      assert.ok(await phone.isInSight(phone.text(inSight)), String(inSight));
+    }
   });
 
   test("a dropped answer is found, and leaves one punch with a 640 px JPEG", async (t) => {
@@ -70,6 +120,7 @@ describeInChromium("The capture dialog in Chromium", (app) => {
       ["Retake", "Cancel"],
     ]) {
       await phone.tap(open);
+      await phone.button("Capture").click({ trial: true });
       const track = await page.locator("video").evaluateHandle((video) => {
         return video.srcObject.getVideoTracks()[0];
       });
@@ -84,7 +135,7 @@ describeInChromium("The capture dialog in Chromium", (app) => {
     const { phone, operator } = await inDialog(t);
     await phone.takePhoto();
     await phone.context.setOffline(true);
-    await phone.see("You are offline. Connect to confirm.");
+    await phone.see("You are offline. Connect to send this.");
     assert.ok(await phone.button("Confirm").isDisabled());
     await phone.context.setOffline(false);
     await phone.button("Confirm").click({ trial: true });

@@ -3,6 +3,7 @@ import fs from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { before, describe, test } from "node:test";
+import { english, LANGUAGES } from "#rules";
 import { listFiles } from "./lib/files.js";
 import { MOBILE } from "./lib/paths.js";
 import { execute, expo, scratchApp, scratchFolder } from "./testing/scratch.js";
@@ -127,6 +128,22 @@ describe("the generated projects", () => {
     assert.match(manifest, /android:allowBackup="false"/);
     assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
     assert.match(app.read(`${RESOURCES}/values/styles.xml`), /"AppTheme" parent="[\w.]*\.Light\./);
+  });
+
+  test("Android keeps its Activity when the font, display size or language changes", () => {
+    const [, changes] = /android:configChanges="(.*?)"/.exec(app.read(`android/app/${MANIFEST}`));
+    for (const change of ["fontScale", "density", "locale", "layoutDirection"]) {
+      assert.equal(changes.split("|").filter((each) => each === change).length, 1, change);
+    }
+  });
+
+  test("iOS asks for its permissions in each of the app's languages", async () => {
+    for (const [code, { load }] of Object.entries(LANGUAGES)) {
+      const sentences = { ...english.sentences, ...(await load()).sentences };
+      const strings = app.read(`${IOS}/Supporting/${code}.lproj/InfoPlist.strings`);
+      assert.ok(strings.includes(sentences["permission.camera"]), code);
+      assert.ok(strings.includes(sentences["permission.location"]), code);
+    }
   });
 
   test("iOS is portrait and light, with scenes and no plain HTTP to the internet", () => {

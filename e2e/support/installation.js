@@ -30,8 +30,8 @@ export async function startInstallation() {
       return stdout.trim();
     },
 
-    /** A supervisor and their operator, at a site of their own. */
-    async addTeam() {
+    /** A supervisor and their operator, at a site of their own. `details` are the operator's. */
+    async addTeam(details) {
       const site = `Yard ${++siteCount}`;
       await setSite(db, { name: site, timeZone: NOON_ZONE });
       const supervisor = await addPerson(db, {
@@ -39,7 +39,7 @@ export async function startInstallation() {
         role: ROLE.SUPERVISOR,
         name: "Test Supervisor",
       });
-      const operator = await addPerson(db, { site, supervisor, name: "Test Operator" });
+      const operator = await addPerson(db, { site, supervisor, name: "Test Operator", ...details });
       return { site, supervisor, operator };
     },
 

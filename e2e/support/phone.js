@@ -4,6 +4,10 @@ import { PASSWORD } from "../../server/testing/people.js";
 
 export const POSITION = { latitude: 12.9716, longitude: 77.5946, accuracy: 12 };
 
+export const SMALLEST = { width: 320, height: 568 };
+
+const BETWEEN_TAPS_MS = 120;
+
 // Generous, since other suites run beside this one.
 const PATIENCE_MS = 30_000;
 
@@ -51,6 +55,31 @@ export async function openPhone(browser, url, options = {}) {
     tap: (name) => role("button", name).click(),
     choose: (name) => role("radio", name).click(),
     openTab: (name) => role("tab", name).click(),
+
+    /** The browser's own Back, once the app has something for it to close. */
+    async goBack() {
+      await page.waitForFunction(() => history.state?.spare);
+      await page.goBack();
+    },
+
+    /** Two taps on the same spot, whatever is there by the second. */
+    async doubleTap(locator) {
+      await locator.click({ trial: true });
+      const { x, y, width, height } = await locator.boundingBox();
+      await page.mouse.click(x + width / 2, y + height / 2);
+      await page.waitForTimeout(BETWEEN_TAPS_MS);
+      await page.mouse.click(x + width / 2, y + height / 2);
+    },
+
+    /** Whether all of it shows without scrolling. */
+    isInSight: (locator) =>
+      locator.evaluate(
+        (element) =>
+          new Promise((resolve) => {
+            const report = ([{ intersectionRatio }]) => resolve(intersectionRatio > 0.99);
+            new IntersectionObserver(report).observe(element);
+          }),
+      ),
 
     async fill(valueByLabel) {
       for (const [label, value] of Object.entries(valueByLabel)) {

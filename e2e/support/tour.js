@@ -28,14 +28,14 @@ async function tourAttendance(phone, visit) {
   await visit("capture-ready", "Retake");
 
   await context.setOffline(true);
-  await visit("capture-offline", /Connect to confirm/);
+  await visit("capture-offline", /Connect to send this/);
   await context.setOffline(false);
   let held;
   await page.route("**/check-in", (route) => (held = route), { times: 1 });
   await Promise.all([page.waitForRequest("**/check-in"), phone.tap("Confirm")]);
   await visit("capture-sending", "Confirm");
   await held.abort();
-  await visit("capture-failed", "No connection");
+  await visit("capture-failed", /^Not sent/);
 
   await phone.tap("Confirm");
   await visit("attendance-in-progress", /^Checked in at/);

@@ -6,6 +6,7 @@ import {
   message,
   PUNCH,
   punchProblems,
+  placeOf,
   punchRefusal,
   ROLE,
   shiftDay,
@@ -57,11 +58,17 @@ export function attendancePart({ newId, now }) {
       check(punchProblems({ photo, ...place }));
       const askedDay = date && date !== day.date && dayOn(user, date);
       if (askedDay)
-        throw refusal(ERROR.WRONG_STATE, { text: message("error.WRONG_STATE"), day, askedDay });
+        throw refusal(ERROR.WRONG_STATE, { text: message("punch.dayOver"), day, askedDay });
       const text = punchRefusal(kind, day.state);
       if (text) throw refusal(ERROR.WRONG_STATE, { text, day });
       photos.push(photo);
-      const punch = { ...place, at: now(), localAt: day.localNow, photoRef: newId() };
+      const punch = {
+        ...place,
+        at: now(),
+        localAt: day.localNow,
+        photoRef: newId(),
+        ...placeOf(place, day.boundary),
+      };
       days.set(day.id, { ...days.get(day.id), state: PUNCH[kind].to, [kind]: punch });
       return today(user);
     },

@@ -1,0 +1,65 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { accepted } from "../server/testing/client.js";
+import { NOON_ZONE } from "../server/testing/noonZone.js";
+import { missCheckOut } from "./support/attendance.js";
+import { SMALLEST } from "./support/phone.js";
+import { describeInChromium } from "./support/suite.js";
+
+describeInChromium("Attendance in Chromium", (app) => {
+  test("the smallest phone shows Check in, whatever else the screen has to say", async (t) => {
+    const { operator } = await app.addTeam({
+      name: "Operatorwithaverylongname028",
+      shift: "11:00-20:00",
+      passwordIsTemporary: 1,
+    });
+    await missCheckOut(app.db, operator);
+    const phone = await app.signedIn(t, operator, { viewport: SMALLEST });
+    await phone.see("Shift 11:00 – 20:00");
+    await phone.see(/has no check-out/);
+    assert.ok(await phone.isInSight(phone.button("Check in")));
+    assert.ok(await phone.isInSight(phone.text(operator.name)));
+  });
+
+  test("times are on the site's clock, which is named when the phone's differs", async (t) => {
+    const { operator } = await app.addTeam();
+    const { checkIn } = await accepted(app.api.checkIn(operator));
+    const phone = await app.signedIn(t, operator, { timezoneId: "Asia/Kathmandu" });
+    await phone.see(checkIn.localAt.slice(-5));
+    await phone.see("Closes at 23:59");
+    await phone.see(`Times are on the site's clock (${NOON_ZONE}).`);
+  });
+
+  test("Leaving now asks for a correction at the server's time, and makes no punch", async (t) => {
+    const { operator } = await app.addTeam();
+    const date = await missCheckOut(app.db, operator);
+    const phone = await app.signedIn(t, operator);
+    await phone.tap("Check in");
+    const [answer] = await Promise.all([
+      phone.page.waitForResponse("**/attendance/today"),
+      phone.tap("Leaving now"),
+    ]);
+    await phone.choose("Forgot");
+    const [request] = await Promise.all([
+      phone.page.waitForRequest("**/corrections"),
+      phone.tap("Submit"),
+    ]);
+    assert.equal(request.postDataJSON().date, date);
+    assert.equal(request.postDataJSON().periods[0].to, (await answer.json()).localNow);
+    await phone.seeNo(/has no check-out/);
+    await phone.see("Not Started");
+  });
+
+  test("a check-out just after the closing is told what happened", async (t) => {
+    const { operator, site } = await app.addTeam();
+    await accepted(app.api.checkIn(operator));
+    const phone = await app.signedIn(t, operator);
+    await phone.tap("Check out");
+    await phone.takePhoto();
+    await app.oag("day", "close", "--site", site);
+    await phone.tap("Confirm");
+    await phone.see(/closed/);
+    await phone.tap("Cancel");
+    await phone.see(/has no check-out/);
+  });
+});
