@@ -1,7 +1,10 @@
+const { createRequire } = require("node:module");
 const { english, LANGUAGES } = require("@oag/rules");
 
+const requireFromRules = createRequire(require.resolve("@oag/rules"));
+
 function textsIn(code) {
-  const translated = code === "en" ? {} : require(`../../rules/text/${code}.js`).sentences;
+  const translated = code === "en" ? {} : requireFromRules(`./text/${code}.js`).sentences;
   const sentences = { ...english.sentences, ...translated };
   return {
     ios: {

@@ -35,6 +35,7 @@ export default function Sheet({
   title,
   action,
   secondAction,
+  closeLabel,
   submission,
   notes,
   tall,
@@ -91,7 +92,7 @@ export default function Sheet({
           </ScrollView>
           <View style={surfaces.buttonRow}>
             <Button
-              label={t(isUnsettled(submission) ? "common.close" : "common.cancel")}
+              label={closeLabel ?? t(isUnsettled(submission) ? "common.close" : "common.cancel")}
               look="quiet"
               disabled={held}
               onPress={close}

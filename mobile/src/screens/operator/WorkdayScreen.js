@@ -8,6 +8,7 @@ import OperatorCard from "../../components/attendance/OperatorCard";
 import TodayCard from "../../components/attendance/TodayCard";
 import { useDayTurnover } from "../../components/attendance/useDayTurnover";
 import { serverNow } from "../../components/attendance/useServerNow";
+import RecentDays from "../../components/days/RecentDays";
 import NotLoaded from "../../components/ui/NotLoaded";
 import Scroller from "../../components/ui/Scroller";
 import StaleNotice from "../../components/ui/StaleNotice";
@@ -62,6 +63,7 @@ export default function WorkdayScreen({ navigation }) {
           <NotLoaded error={error} onRetry={onRefresh} />
         )}
         <TemporaryPasswordLink />
+        {day && <RecentDays today={day.date} />}
       </Scroller>
     </HomePage>
   );
