@@ -3,8 +3,8 @@ import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
-import { accepted, createClient, DRAFT, tally, times } from "./testing/client.js";
-import { describeOnEachDatabase, sqliteBackend } from "./testing/databases.js";
+import { accepted, createClient, DRAFT, refused, tally, times } from "./testing/client.js";
+import { describeOnEachDatabase, describeOnPostgres, sqliteBackend } from "./testing/databases.js";
 import { NOON_ZONE } from "./testing/noonZone.js";
 import { setSite } from "./testing/people.js";
 import { makePhoto } from "./testing/photo.js";
@@ -97,6 +97,15 @@ describeOnEachDatabase("The server process", (backend) => {
   });
 });
 
+describeOnPostgres("A server whose database has stopped answering", (backend) => {
+  test("still ends on SIGTERM", async (t) => {
+    const running = await launch(t, await backend.newDatabase(t));
+    await times(4, () => accepted(running.call("GET", "/health")));
+    t.after(await backend.cluster.pause());
+    assert.equal((await running.stop("SIGTERM")).code, 0);
+  });
+});
+
 test("when the disk refuses a commit, only stored punches are answered as stored", async (t) => {
   const { server, operators } = await staffed(t, sqliteBackend, 60);
   const running = await launch(t, server.env, { limits: "ulimit -f 3000" });
@@ -106,6 +115,7 @@ test("when the disk refuses a commit, only stored punches are answered as stored
     answers.push(...(await Promise.all(group.map((person) => running.checkIn(person, { photo })))));
     await accepted(running.me(group[0]));
   }
+  await refused(running.call("GET", "/health"), "UNAVAILABLE");
   const counts = tally(answers);
   assert.deepEqual(Object.keys(counts), ["200", "503"]);
   for (const table of ["photos", "attendanceDays"]) {

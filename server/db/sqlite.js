@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import { PlainError } from "../errors.js";
 import { createWriteQueue } from "./groupCommit.js";
 import { databaseChanged, READ_VERSION, requireCurrentFormat } from "./migrate.js";
-import { openConnection } from "./sqliteConnection.js";
+import { executorOn, openConnection } from "./sqliteConnection.js";
 
 const CHECKPOINT_PAGES = 2000;
 const WAL_KEPT_BYTES = 64 * 1024 * 1024;
@@ -18,8 +18,14 @@ const DURABLE = [
   `wal_autocheckpoint = ${CHECKPOINT_PAGES}`,
   `journal_size_limit = ${WAL_KEPT_BYTES}`,
 ];
-// With temp_store, savepoints keep their undo pages in memory rather than in a file.
-const FOR_WRITES = [...DURABLE, "foreign_keys = ON", "temp_store = MEMORY"];
+const FOR_WRITES = [
+  ...DURABLE,
+  "foreign_keys = ON",
+  // Savepoints keep their undo pages here rather than in a file.
+  "temp_store = MEMORY",
+  // A removed photo would otherwise stay in the file's free pages, and in each backup of it.
+  "secure_delete = ON",
+];
 // A table that others refer to can be rebuilt only while foreign keys are off.
 const FOR_RESHAPING = [...DURABLE, "foreign_keys = OFF", `cache_size = -${RESHAPE_CACHE_KIB}`];
 
@@ -56,9 +62,7 @@ function identityOf(file) {
 function createWriter(file, pragmas, check) {
   let connection;
   return {
-    get executor() {
-      return connection.executor;
-    },
+    executor: executorOn(() => connection),
     run: (text) => connection.run(text),
     inTransaction: () => connection.handle.inTransaction,
     close() {
@@ -98,25 +102,47 @@ async function reshape(file, waitMs, work) {
 }
 
 export function connectSqlite(file, waitMs) {
-  const identity = identityOf(file);
   // With a write-ahead log a reader waits only while another program opens or repairs the file.
-  const reader = openConnection(file, { timeout: waitMs, pragmas: ["query_only = ON"] });
+  const openReader = () => openConnection(file, { timeout: waitMs, pragmas: ["query_only = ON"] });
+  let identity = identityOf(file);
+  let reader = openReader();
+  const writer = createWriter(file, FOR_WRITES, requireUnchanged);
+  const queue = createWriteQueue(writer, waitMs);
 
   function requireUnchanged() {
     if (identityOf(file) !== identity) throw databaseChanged();
     requireCurrentFormat(reader.run(READ_VERSION).rows[0].version);
   }
 
-  const writer = createWriter(file, FOR_WRITES, requireUnchanged);
-  const queue = createWriteQueue(writer, waitMs);
+  const isEmptyAndReplaced = () =>
+    ![identity, undefined].includes(identityOf(file)) &&
+    reader.run("SELECT 1 FROM users LIMIT 1").rows.length === 0;
+
+  /** A server that was started before the restore, as on a new machine, has nothing to lose. */
+  async function followRestore() {
+    await queue.idle();
+    if (!isEmptyAndReplaced()) return;
+    const former = reader;
+    [identity, reader] = [identityOf(file), openReader()];
+    former.handle.close();
+    writer.close();
+  }
+
   return {
     dialect: "sqlite",
     location: file,
-    read: reader.executor,
+    read: executorOn(() => reader),
     write: queue.write,
     writeFor: (_subject, work) => queue.write(work),
     reshape: (work) => reshape(file, waitMs, work),
-    requireUnchanged: async () => requireUnchanged(),
+    async requireUnchanged() {
+      try {
+        requireUnchanged();
+      } catch {
+        if (isEmptyAndReplaced()) await followRestore();
+        requireUnchanged();
+      }
+    },
     async close() {
       await queue.idle();
       reader.handle.close();

@@ -62,7 +62,10 @@ export function openConnection(file, { timeout, pragmas }) {
 
   return {
     handle,
-    executor: createExecutor(DIALECT, (query) => reportingOutage(() => execute(query))),
+    execute: (query) => reportingOutage(() => execute(query)),
     run: (sql) => reportingOutage(() => execute({ sql, parameters: [], statementName: sql })),
   };
 }
+
+/** A Kysely instance on whichever connection `current()` gives. */
+export const executorOn = (current) => createExecutor(DIALECT, (query) => current().execute(query));

@@ -3,6 +3,7 @@ import Fastify from "fastify";
 import { guardRoutes } from "../auth/guard.js";
 import { KEY_MAX } from "../submissions/routes.js";
 import { api } from "./api.js";
+import { refuseChangedDatabase } from "./changedDatabase.js";
 import {
   answerBrokenRequest,
   answerError,
@@ -11,9 +12,12 @@ import {
 } from "./errorAnswers.js";
 import { parseJsonBody } from "./jsonBody.js";
 import { loggingOptions } from "./logging.js";
+import { boundUploads } from "./uploads.js";
 import { WEB_APP_DIR, webApp } from "./webApp.js";
 
-const BODY_MAX_BYTES = 1024 * 1024;
+// Room for the longest text of any call, written as JSON escapes. A punch asks for more.
+const BODY_MAX_BYTES = 32 * 1024;
+const UPLOADS_MAX_BYTES = 48 * 1024 * 1024;
 
 // A photo may crawl in over a poor signal, but a connection that goes silent is dropped.
 const TIMEOUTS = { silenceMs: 20_000, requestMs: 90_000 };
@@ -34,6 +38,7 @@ export function buildApp({
   logStream,
   webAppDir = WEB_APP_DIR,
   timeouts = TIMEOUTS,
+  uploadsMaxBytes = UPLOADS_MAX_BYTES,
 }) {
   const app = Fastify({
     ...loggingOptions(settings.logLevel, logStream),
@@ -49,7 +54,6 @@ export function buildApp({
     clientErrorHandler: answerBrokenRequest,
     schemaErrorFormatter: formatSchemaErrors,
   });
-  app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerNotFound);
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("*", { parseAs: "buffer" }, parseJsonBody);
@@ -57,7 +61,9 @@ export function buildApp({
     reply.headers(DEFAULT_HEADERS);
     done();
   });
+  refuseChangedDatabase(app, db);
   guardRoutes(app, db);
+  boundUploads(app, uploadsMaxBytes);
 
   app.register(api, { db });
   if (existsSync(webAppDir)) app.register(webApp, { root: webAppDir });

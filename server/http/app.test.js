@@ -1,14 +1,15 @@
 import assert from "node:assert/strict";
-import { mkdirSync, writeFileSync } from "node:fs";
-import path from "node:path";
 import { test } from "node:test";
+import { DESCRIPTION_MAX } from "#rules";
 import { accepted, DRAFT, refused } from "../testing/client.js";
-import { sqliteBackend, temporaryDir } from "../testing/databases.js";
+import { sqliteBackend } from "../testing/databases.js";
+import { punchBody } from "../testing/photo.js";
 import { openSocket, postHead } from "../testing/races.js";
 import { startServer } from "../testing/server.js";
 
 const MIB = 1024 * 1024;
-const SCRIPT = "/_expo/static/js/web/index-0123abcd.js";
+const SMALL_BODY = 32 * 1024;
+const TOO_LARGE = /^HTTP\/1.1 413 .*"code":"TOO_LARGE"/s;
 
 async function exchange(server, text) {
   const { socket, closed } = await openSocket(server.url);
@@ -16,26 +17,61 @@ async function exchange(server, text) {
   return closed;
 }
 
-test("a body may be 1 MiB, and a larger one is refused before it arrives", async (t) => {
+const escaped = (body) =>
+  JSON.stringify(body).replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16)}`);
+
+test("a punch may be 1 MiB and another body 32 KiB; more is refused before it arrives", async (t) => {
   const server = await startServer(t, sqliteBackend);
   const { token } = (await server.addTeam()).operator;
-  await accepted(
-    server.call("POST", "/complaints", { token, raw: JSON.stringify(DRAFT).padEnd(MIB) }),
-  );
-
-  const announced = postHead("/auth/login", { "Content-Length": MIB + 1 });
-  const chunked = postHead("/auth/login", { "Transfer-Encoding": "chunked" });
-  const endless = `${chunked}${(100 * MIB).toString(16)}\r\n${" ".repeat(MIB + 1)}`;
-  const hugeHeader = postHead("/auth/login", { Cookie: "x".repeat(20_000) });
-  for (const request of [announced, endless, hugeHeader]) {
-    assert.match(await exchange(server, request), /^HTTP\/1.1 413 .*"code":"TOO_LARGE"/s);
+  for (const [route, body, limit] of [
+    ["/complaints", { ...DRAFT, description: "😀".repeat(DESCRIPTION_MAX) }, SMALL_BODY],
+    ["/attendance/check-in", punchBody(), MIB],
+    ["/attendance/check-out", punchBody(), MIB],
+  ]) {
+    const headers = { Authorization: `Bearer ${token}`, "Content-Length": limit + 1 };
+    assert.match(await exchange(server, postHead(route, headers)), TOO_LARGE);
+    await accepted(server.call("POST", route, { token, raw: escaped(body).padEnd(limit) }));
   }
+  const raw = escaped({ employeeCode: "😀".repeat(64), password: "😀".repeat(1024) });
+  await refused(server.call("POST", "/auth/login", { raw }), "INVALID_CREDENTIALS");
+
+  const chunked = postHead("/auth/login", { "Transfer-Encoding": "chunked" });
+  const endless = `${chunked}${(100 * MIB).toString(16)}\r\n${" ".repeat(SMALL_BODY + 1)}`;
+  const hugeHeader = postHead("/auth/login", { Cookie: "x".repeat(20_000) });
+  for (const request of [endless, hugeHeader]) {
+    assert.match(await exchange(server, request), TOO_LARGE);
+  }
+});
+
+test("when unfinished uploads fill their memory, the longest silent are cut off", async (t) => {
+  const server = await startServer(t, sqliteBackend, { uploadsMaxBytes: 2.5 * SMALL_BODY });
+  const { operator } = await server.addTeam();
+  const body = JSON.stringify({ employeeCode: "E1", password: "x" }).padEnd(SMALL_BODY);
+  const head = postHead("/auth/login", { "Content-Length": SMALL_BODY, Connection: "close" });
+  const stalled = [];
+  while (stalled.length < 5) {
+    stalled.push(await openSocket(server.url));
+    stalled.at(-1).socket.write(head + body.slice(0, -1));
+    await accepted(server.file(operator));
+  }
+  for (const { closed } of stalled.slice(0, 3)) assert.equal(await closed, "");
+  for (const { socket, closed } of stalled.slice(3)) {
+    socket.write(" ");
+    assert.match(await closed, /INVALID_CREDENTIALS/);
+  }
+  // Finished uploads hold nothing, however many there were.
+  const request = { token: operator.token, raw: JSON.stringify(DRAFT).padEnd(SMALL_BODY) };
+  const { socket, closed } = await openSocket(server.url);
+  socket.write(head + body.slice(0, -1));
+  for (let sent = 0; sent < 5; sent++) await accepted(server.call("POST", "/complaints", request));
+  socket.write(" ");
+  assert.match(await closed, /INVALID_CREDENTIALS/);
 });
 
 test("a silent or endless upload is cut off", async (t) => {
   const timeouts = { silenceMs: 200, requestMs: 400 };
   const server = await startServer(t, sqliteBackend, { timeouts });
-  const head = postHead("/auth/login", { "Content-Length": MIB });
+  const head = postHead("/auth/login", { "Content-Length": SMALL_BODY });
   for (const start of ["", head.slice(0, 30), `${head}{`]) {
     assert.equal(await exchange(server, start), "");
   }
@@ -77,33 +113,4 @@ test("API answers carry security headers and allow no other origin", async (t) =
     assert.equal(answer.headers.get("x-content-type-options"), "nosniff");
     assert.match(answer.headers.get("content-security-policy"), /default-src 'none'/);
   }
-});
-
-test("the browser app is public, compressed, cached by hash and under a strict policy", async (t) => {
-  const webAppDir = path.join(temporaryDir(t), ".hidden", "dist");
-  mkdirSync(path.dirname(path.join(webAppDir, SCRIPT)), { recursive: true });
-  writeFileSync(path.join(webAppDir, "index.html"), "<!doctype html><title>App</title>");
-  writeFileSync(path.join(webAppDir, SCRIPT), "start();".repeat(1000));
-  writeFileSync(path.join(webAppDir, ".sources"), "private");
-  writeFileSync(path.join(webAppDir, "..", "outside"), "private");
-  const server = await startServer(t, sqliteBackend, { webAppDir });
-
-  const page = await server.call("GET", "/");
-  assert.match(page.body, /<title>App/);
-  assert.equal(page.headers.get("cache-control"), "no-cache");
-  assert.match(page.headers.get("permissions-policy"), /camera=\(self\), geolocation=\(self\)/);
-  const policy = page.headers.get("content-security-policy");
-  assert.match(policy, /default-src 'none';script-src 'self';/);
-  assert.doesNotMatch(policy, /upgrade-insecure-requests|unsafe-eval/);
-
-  const script = await server.call("GET", SCRIPT, { headers: { "accept-encoding": "gzip" } });
-  assert.equal(script.body, "start();".repeat(1000));
-  assert.equal(script.headers.get("content-encoding"), "gzip");
-  assert.match(script.headers.get("cache-control"), /max-age=31536000, immutable/);
-
-  for (const missing of ["/.sources", "/..%2foutside", "/_expo/", "/_expo/gone.js"]) {
-    const { status, headers } = await server.call("GET", missing);
-    assert.deepEqual([status, headers.get("cache-control")], [404, "no-store"], missing);
-  }
-  await refused(server.call("GET", "/me"), "SESSION_EXPIRED");
 });

@@ -13,6 +13,8 @@ function toApiError(error) {
   return error.statusCode < 500 ? unreadable() : new ApiError(ERROR.INTERNAL);
 }
 
+export const isFaultOfOurs = (error) => toApiError(error).code === ERROR.INTERNAL;
+
 const bodyOf = ({ code, message, text, details }) => ({ code, message, text, ...details });
 
 export function answerError(error, request, reply) {

@@ -39,7 +39,7 @@ export async function freePort() {
 async function runSql(url, text) {
   const client = new pg.Client(url);
   await client.connect();
-  await client.query(text).finally(() => client.end());
+  return (await client.query(text).finally(() => client.end())).rows;
 }
 
 /** Tests skip flushing to disk; `durable` keeps PostgreSQL's defaults, for benchmarks. */
@@ -56,6 +56,7 @@ export async function startPostgres({ durable = false } = {}) {
 
   const port = await freePort();
   const urlOf = (database) => `postgres://oag@127.0.0.1:${port}/${database}`;
+  const runAsOwner = (text) => runSql(urlOf("postgres"), text);
   const flags = ["-D", dir, "-h", "127.0.0.1", "-p", port, "-k", "", ...(durable ? [] : ["-F"])];
   let postmaster;
   let databaseCount = 0;
@@ -65,7 +66,7 @@ export async function startPostgres({ durable = false } = {}) {
     postmaster = spawn(path.join(binDir, "postgres"), flags, { ...options, stdio: "ignore" });
     for (;;) {
       try {
-        return await runSql(urlOf("postgres"), "SELECT 1");
+        return await runAsOwner("SELECT 1");
       } catch (error) {
         if (postmaster.exitCode !== null) throw error;
         await sleep(50);
@@ -83,10 +84,26 @@ export async function startPostgres({ durable = false } = {}) {
   return {
     halt,
     resume,
+    /** As a standby would be. */
+    async setReadOnly(isReadOnly) {
+      const [setting, wanted] = ["default_transaction_read_only", isReadOnly ? "on" : "off"];
+      await runAsOwner(`ALTER SYSTEM SET ${setting} = ${wanted}`);
+      await runAsOwner("SELECT pg_reload_conf()");
+      while ((await runAsOwner(`SHOW ${setting}`))[0][setting] !== wanted) await sleep(10);
+    },
+    /** Stops its processes with their connections open, until the returned function is called. */
+    async pause() {
+      const others = await runAsOwner(
+        "SELECT pid FROM pg_stat_activity WHERE pid <> pg_backend_pid() AND application_name = 'oag'",
+      );
+      const pids = [postmaster.pid, ...others.map(({ pid }) => pid)];
+      for (const pid of pids) process.kill(pid, "SIGSTOP");
+      return () => pids.forEach((pid) => process.kill(pid, "SIGCONT"));
+    },
     /** Returns the URL of a new, empty database. */
     async createDatabase() {
       const name = `test${++databaseCount}`;
-      await runSql(urlOf("postgres"), `CREATE DATABASE ${name}`);
+      await runAsOwner(`CREATE DATABASE ${name}`);
       return urlOf(name);
     },
     async stop() {
