@@ -42,7 +42,7 @@ describeInChromium("Attendance in Chromium", (app) => {
     await phone.choose("Forgot");
     const [request] = await Promise.all([
       phone.page.waitForRequest("**/corrections"),
-      phone.tap("Submit"),
+      phone.tap("Send request"),
     ]);
     assert.equal(request.postDataJSON().date, date);
     assert.equal(request.postDataJSON().periods[0].to, (await answer.json()).localNow);
