@@ -8,5 +8,6 @@ export * from "./dateRange.js";
 export * from "./errors.js";
 export * from "./fields.js";
 export * from "./text/en/index.js";
+export * from "./text/languages.js";
 export * from "./text/say.js";
 export * from "./workday.js";

@@ -3,8 +3,11 @@ import { english } from "./en/index.js";
 
 export const message = (key, values) => (values ? { key, values } : { key });
 
+/** False for what a newer server says in sentences that this catalogue lacks. */
 export const isKnownMessage = (candidate) =>
-  typeof candidate?.key === "string" && Object.hasOwn(english.sentences, candidate.key);
+  typeof candidate?.key === "string" &&
+  Object.hasOwn(english.sentences, candidate.key) &&
+  Object.values(candidate.values ?? {}).every((value) => !value?.key || isKnownMessage(value));
 
 /**
  * The message in a language. `{name}` takes `values.name`, which may be a message itself. A

@@ -31,6 +31,6 @@ definePeople(program);
 defineSites(program);
 defineDays(program);
 definePayroll(program);
-defineComplaints(program);
 defineExports(program);
+defineComplaints(program);
 defineUpkeep(program);

@@ -1,6 +1,6 @@
 import { ERROR } from "#rules";
 import { ApiError } from "../errors.js";
-import { requireCaller, sha256 } from "./sessions.js";
+import { renewSession, requireCaller, sha256 } from "./sessions.js";
 
 export const ANYONE = "anyone";
 
@@ -16,6 +16,7 @@ export function guardRoutes(app, db) {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1];
     if (!token) throw new ApiError(ERROR.SESSION_EXPIRED);
     request.caller = await requireCaller(db.read, { tokenHash: sha256(token) });
+    renewSession(db, request.caller);
     if (access && access !== request.caller.role) throw new ApiError(ERROR.WRONG_ROLE);
   });
 }

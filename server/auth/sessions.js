@@ -1,22 +1,32 @@
 import { createHash, randomBytes } from "node:crypto";
-import { DAY_MS, ERROR } from "#rules";
+import { DAY_MS, ERROR, HOUR_MS } from "#rules";
 import { columns, prepare, prepareOne } from "../db/executor.js";
 import { ApiError } from "../errors.js";
 import { selectAccounts } from "./accounts.js";
 
-const SESSION_MS = 30 * DAY_MS;
+const IDLE_MAX_MS = 30 * DAY_MS;
+const AGE_MAX_MS = 180 * DAY_MS;
+// So that only one request in an hour costs a write.
+const RENEWAL_STEP_MS = HOUR_MS;
 
 export const sha256 = (text) => createHash("sha256").update(text).digest("base64url");
 
 const insertSession = prepare((db) =>
-  db.insertInto("sessions").values(columns("tokenHash", "userId", "expiresAt")),
+  db.insertInto("sessions").values(columns("tokenHash", "userId", "expiresAt", "renewableUntil")),
 );
 const accountBySession = prepareOne((db, $) =>
   selectAccounts(db)
     .innerJoin("sessions", "sessions.userId", "users.id")
-    .select("tokenHash")
+    .select(["tokenHash", "expiresAt", "renewableUntil"])
     .where("tokenHash", "=", $.tokenHash)
     .where("expiresAt", ">", $.now),
+);
+const extendSession = prepare((db, $) =>
+  db
+    .updateTable("sessions")
+    .set(columns("expiresAt"))
+    .where("tokenHash", "=", $.tokenHash)
+    .where("expiresAt", "<", $.expiresAt),
 );
 const deleteSession = prepare((db, $) =>
   db.deleteFrom("sessions").where("tokenHash", "=", $.tokenHash),
@@ -28,7 +38,13 @@ const deleteOtherSessions = prepare((db, $) =>
 /** Returns the token, which exists nowhere else: only its hash is stored. */
 export async function startSession(tx, userId) {
   const token = randomBytes(32).toString("base64url");
-  await insertSession(tx, { tokenHash: sha256(token), userId, expiresAt: Date.now() + SESSION_MS });
+  const now = Date.now();
+  await insertSession(tx, {
+    tokenHash: sha256(token),
+    userId,
+    expiresAt: now + IDLE_MAX_MS,
+    renewableUntil: now + AGE_MAX_MS,
+  });
   return token;
 }
 
@@ -43,10 +59,38 @@ export async function requireCaller(executor, { tokenHash }) {
   return caller;
 }
 
+const renewing = new Set();
+
+/** Counts a request as a use of its token. Nothing waits for it, so reads outlive a full disk. */
+export function renewSession(db, { tokenHash, expiresAt: current, renewableUntil }) {
+  const expiresAt = Math.min(Date.now() + IDLE_MAX_MS, renewableUntil);
+  if (expiresAt - current < RENEWAL_STEP_MS || renewing.has(tokenHash)) return;
+  renewing.add(tokenHash);
+  db.writeFor(tokenHash, (tx) => extendSession(tx, { tokenHash, expiresAt }))
+    // The next request tries again.
+    .catch(() => {})
+    .finally(() => renewing.delete(tokenHash));
+}
+
 export const endSession = (tx, { tokenHash }) => deleteSession(tx, { tokenHash });
 
 /** Ends a person's sessions, but for the one whose token hash is `keep`. */
 export const endSessions = (tx, userId, keep = "") => deleteOtherSessions(tx, { userId, keep });
 
-export const sweepSessions = (tx) =>
-  tx.deleteFrom("sessions").where("expiresAt", "<=", Date.now()).execute();
+/** Shortens the sessions that a clock set ahead made longer than any can be at `now`. */
+export const capSessions = (tx, now) =>
+  tx
+    .updateTable("sessions")
+    .set((eb) => {
+      const latest = now + AGE_MAX_MS;
+      const capped = eb.case().when("renewableUntil", ">", latest).then(latest);
+      return {
+        expiresAt: now + IDLE_MAX_MS,
+        renewableUntil: capped.else(eb.ref("renewableUntil")).end(),
+      };
+    })
+    .where("expiresAt", ">", now + IDLE_MAX_MS + RENEWAL_STEP_MS)
+    .execute();
+
+export const sweepSessions = (tx, expiredBy) =>
+  tx.deleteFrom("sessions").where("expiresAt", "<=", expiredBy).execute();

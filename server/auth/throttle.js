@@ -1,7 +1,7 @@
 import { ERROR, message, MINUTE_MS } from "#rules";
 import { prepare } from "../db/executor.js";
 import { ApiError } from "../errors.js";
-import { matchKey } from "./accounts.js";
+import { foldedKey } from "../matchKeys.js";
 import { sha256 } from "./sessions.js";
 
 const WINDOW_MS = 15 * MINUTE_MS;
@@ -9,15 +9,25 @@ const CODE_FAILURES_MAX = 10;
 const ADDRESS_FAILURES_MAX = 1000;
 
 // Hashed, because people sometimes type their password where the code belongs.
-export const codeSubject = (employeeCode) => `code:${sha256(matchKey(employeeCode))}`;
+export const codeSubject = (employeeCode) => `code:${sha256(foldedKey(employeeCode))}`;
 const addressSubject = (address) => `address:${address}`;
+
+// A count that outlasts a window from now was made under a wrong clock, and is void.
+const isLive = (eb, $) =>
+  eb.and([
+    eb("failureCounts.expiresAt", ">", $.now),
+    eb("failureCounts.expiresAt", "<=", $.latestExpiry),
+  ]);
+
+// The spare minute is for servers whose clocks differ a little.
+const liveAt = (now) => ({ now, latestExpiry: now + WINDOW_MS + MINUTE_MS });
 
 const liveCounts = prepare((db, $) =>
   db
     .selectFrom("failureCounts")
     .selectAll()
     .where("subject", "in", [$.code, $.address])
-    .where("expiresAt", ">", $.now),
+    .where((eb) => isLive(eb, $)),
 );
 const deleteCount = prepare((db, $) =>
   db.deleteFrom("failureCounts").where("subject", "=", $.subject),
@@ -31,7 +41,7 @@ const addFailure = (nextExpiry) =>
       .onConflict((conflict) =>
         conflict.column("subject").doUpdateSet((eb) => {
           const whileLive = (value, otherwise) =>
-            eb.case().when("failureCounts.expiresAt", ">", $.now).then(value).else(otherwise).end();
+            eb.case().when(isLive(eb, $)).then(value).else(otherwise).end();
           return {
             failures: whileLive(eb("failureCounts.failures", "+", 1), 1),
             expiresAt: whileLive(eb.ref(nextExpiry), eb.ref("excluded.expiresAt")),
@@ -55,7 +65,11 @@ function tooManyAttempts(waitMs) {
 export async function refuseIfThrottled(executor, { employeeCode, address }) {
   const now = Date.now();
   const code = codeSubject(employeeCode);
-  const counts = await liveCounts(executor, { code, address: addressSubject(address), now });
+  const counts = await liveCounts(executor, {
+    code,
+    address: addressSubject(address),
+    ...liveAt(now),
+  });
   const waits = counts
     .filter(
       (row) => row.failures >= (row.subject === code ? CODE_FAILURES_MAX : ADDRESS_FAILURES_MAX),
@@ -66,13 +80,16 @@ export async function refuseIfThrottled(executor, { employeeCode, address }) {
 
 export async function countFailure(tx, { employeeCode, address }) {
   const now = Date.now();
-  const expiresAt = now + WINDOW_MS;
-  await addCodeFailure(tx, { subject: codeSubject(employeeCode), now, expiresAt });
-  await addAddressFailure(tx, { subject: addressSubject(address), now, expiresAt });
+  const times = { ...liveAt(now), expiresAt: now + WINDOW_MS };
+  await addCodeFailure(tx, { subject: codeSubject(employeeCode), ...times });
+  await addAddressFailure(tx, { subject: addressSubject(address), ...times });
 }
 
 export const clearThrottle = (tx, employeeCode) =>
   deleteCount(tx, { subject: codeSubject(employeeCode) });
 
-export const sweepFailureCounts = (tx) =>
-  tx.deleteFrom("failureCounts").where("expiresAt", "<=", Date.now()).execute();
+export const sweepFailureCounts = (tx, now) =>
+  tx
+    .deleteFrom("failureCounts")
+    .where((eb) => eb.not(isLive(eb, liveAt(now))))
+    .execute();

@@ -1,13 +1,7 @@
 // Every change that the `oag` command makes is logged, in the transaction that makes it.
 import { userInfo } from "node:os";
-import { columns, prepare } from "../db/executor.js";
+import { inBatches } from "../db/batches.js";
 import { newId } from "../db/ids.js";
-
-const insertEntry = prepare((db) =>
-  db
-    .insertInto("changeLog")
-    .values(columns("id", "at", "by", "command", "subject", "userId", "field", "from", "to")),
-);
 
 function systemUser() {
   try {
@@ -30,9 +24,15 @@ export const administer = (db, command, work) =>
     const changes = [];
     const result = await work(tx, (change) => void changes.push(change));
     const made = { at: Date.now(), by: systemUser(), command };
-    for (const { subject, userId = null, field, from, to } of changes) {
-      const entry = { id: newId(), subject, userId, field, from: asText(from), to: asText(to) };
-      await insertEntry(tx, { ...made, ...entry });
-    }
+    const toEntry = ({ subject, userId = null, field, from, to }) => ({
+      ...made,
+      id: newId(),
+      subject,
+      userId,
+      field,
+      from: asText(from),
+      to: asText(to),
+    });
+    await inBatches(changes, (batch) => tx.insertInto("changeLog").values(batch.map(toEntry)));
     return result;
   });

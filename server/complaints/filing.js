@@ -1,49 +1,51 @@
-import { ERROR, STATUS } from "#rules";
-import { requireCaller } from "../auth/sessions.js";
-import { columns, prepare, prepareOne } from "../db/executor.js";
+import { DAY_MS, ERROR, STATUS } from "#rules";
 import { newId } from "../db/ids.js";
 import { ApiError } from "../errors.js";
-import { selectComplaints, toComplaint } from "./records.js";
+import { dailyLimit } from "../submissions/dailyLimit.js";
+import { defineSubmission } from "../submissions/receipts.js";
+import { readComplaint } from "./answers.js";
+import { presentSiteOf } from "./presentSite.js";
+import { officerOf, recordBypass } from "./recipients.js";
+import { insertComplaint } from "./records.js";
 
-const complaintByKey = prepareOne((db, $) =>
-  selectComplaints(db)
-    .where("operatorId", "=", $.operatorId)
-    .where("idempotencyKey", "=", $.idempotencyKey),
-);
+const submitComplaint = defineSubmission("complaint", readComplaint);
 
-const insertComplaint = prepare((db) =>
-  db.insertInto("complaints").values({
-    ...columns("id", "operatorId", "supervisorId", "idempotencyKey"),
-    ...columns("type", "description", "status", "createdAt", "updatedAt"),
-  }),
-);
+const refuseIfSpent = dailyLimit({
+  table: "complaints",
+  byColumn: "operatorId",
+  atColumn: "createdAt",
+  max: 200,
+});
 
-/** A repeat under the same `idempotencyKey` gives the first complaint and creates nothing. */
-export const fileComplaint = (db, caller, { type, description }, idempotencyKey) =>
-  db.writeFor(caller.id, async (tx) => {
-    const operator = await requireCaller(tx, caller);
-    const first =
-      idempotencyKey && (await complaintByKey(tx, { operatorId: operator.id, idempotencyKey }));
-    if (first) {
-      if (first.type === type && first.description === description) return toComplaint(first);
-      throw new ApiError(ERROR.KEY_REUSED);
-    }
-    if (!operator.supervisorId) throw new ApiError(ERROR.NO_SUPERVISOR);
-
+export function fileComplaint(db, caller, { type, description, confidential, aboutDate }, key) {
+  const content = [type, description, confidential, aboutDate];
+  return submitComplaint(db, caller, { subject: caller.id, key, content }, async (tx, operator) => {
+    const site = await presentSiteOf(tx, operator.id);
+    const supervisorId = confidential ? officerOf(operator, site) : operator.supervisorId;
+    if (!supervisorId) throw new ApiError(confidential ? ERROR.NO_OFFICER : ERROR.NO_SUPERVISOR);
     const now = Date.now();
-    const row = {
-      id: newId(),
+    await refuseIfSpent(tx, operator.id, now);
+
+    const id = newId();
+    await insertComplaint(tx, {
+      id,
       operatorId: operator.id,
-      operatorName: operator.name,
-      operatorCode: operator.employeeCode,
-      supervisorId: operator.supervisorId,
+      supervisorId,
       type,
       description,
+      aboutDate,
+      confidential: Number(confidential),
+      escalated: 0,
       status: STATUS.PENDING,
+      timeZone: site.timeZone,
       createdAt: now,
       updatedAt: now,
+      dueAt: now + site.resolveDays * DAY_MS,
       resolvedAt: null,
-    };
-    await insertComplaint(tx, { ...row, idempotencyKey });
-    return toComplaint(row);
+      operatorNewsAt: null,
+      supervisorNewsAt: now,
+    });
+    if (confidential) await recordBypass(tx, id, [operator.supervisorId]);
+    return readComplaint(tx, operator, id);
   });
+}

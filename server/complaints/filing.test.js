@@ -6,7 +6,7 @@ import { describeOnEachDatabase } from "../testing/databases.js";
 import { setPerson } from "../testing/people.js";
 import { raceAgainst } from "../testing/races.js";
 import { freezeClock, rowsOf, startServer } from "../testing/server.js";
-import { handOverFromOperator } from "./handOver.js";
+import { handOverComplaints } from "./handOver.js";
 
 describeOnEachDatabase("Filing a complaint", (backend) => {
   test("sends it to the operator's supervisor, whatever else the body says", async (t) => {
@@ -18,6 +18,14 @@ describeOnEachDatabase("Filing a complaint", (backend) => {
     assert.equal(status, 201);
     assert.deepEqual(body, {
       id: body.id,
+      reference: body.reference,
+      supervisorName: supervisor.name,
+      aboutDate: null,
+      dueAt: "2026-03-09T08:00:00.000Z",
+      overdue: false,
+      confidential: false,
+      escalated: false,
+      unread: false,
       operatorId: operator.id,
       operatorName: operator.name,
       operatorCode: operator.employeeCode,
@@ -28,7 +36,12 @@ describeOnEachDatabase("Filing a complaint", (backend) => {
       updatedAt: "2026-03-02T08:00:00.000Z",
       resolvedAt: null,
     });
-    assert.deepEqual(await accepted(server.detail(supervisor, body)), { ...body, history: [] });
+    assert.match(String(body.reference), /^[1-9]\d{5}$/);
+    assert.deepEqual(await accepted(server.detail(supervisor, body)), {
+      ...body,
+      ...{ history: [], notes: [], handOvers: [], aboutDay: null },
+      ...{ unread: true, canOpenDay: false, canEscalate: false },
+    });
   });
 
   test("takes every type, and 10 to 1,000 characters of any text", async (t) => {
@@ -75,13 +88,46 @@ describeOnEachDatabase("Filing a complaint", (backend) => {
     assert.equal((await rowsOf(server.db, "complaints")).length, 4);
   });
 
+  test("can be looked up by its key, by its sender alone", async (t) => {
+    const server = await startServer(t, backend);
+    const { operator, supervisor } = await server.addTeam();
+    const key = "k/".repeat(127);
+    const nothing = { saved: false, kind: null, record: null };
+    assert.deepEqual(await accepted(server.lookUp(operator, key)), nothing);
+    await refused(server.file(operator, { confidential: true }, key), "NO_OFFICER");
+    assert.deepEqual(await accepted(server.lookUp(operator, key)), nothing);
+
+    const record = await accepted(server.file(operator, {}, key));
+    assert.deepEqual(await accepted(server.lookUp(operator, key)), {
+      saved: true,
+      kind: "complaint",
+      record,
+    });
+    assert.deepEqual(await accepted(server.lookUp(supervisor, key)), nothing);
+    await refused(server.reply(operator, record, "Another write", key), "KEY_REUSED");
+  });
+
+  test("stops at 200 in 24 hours, not counting repeats", async (t) => {
+    const setClock = freezeClock(t, "2026-03-02T08:00Z");
+    const server = await startServer(t, backend);
+    const { operator } = await server.addTeam();
+    const filed = await times(200, (n) => accepted(server.file(operator, {}, `key${n}`)));
+    assert.equal(new Set(filed.map(({ reference }) => reference)).size, 200);
+    setClock("2026-03-03T07:59Z");
+    await accepted(server.file(operator, {}, "key0"));
+    const { status, headers } = await server.file(operator);
+    assert.deepEqual([status, headers.get("retry-after")], [429, "60"]);
+    setClock("2026-03-03T08:00Z");
+    await accepted(server.file(operator));
+  });
+
   test("in a race with a hand-over reaches the new supervisor", async (t) => {
     const server = await startServer(t, backend);
     const { operator } = await server.addTeam();
     const successor = await server.addPerson({ role: "supervisor" });
     async function handOver(tx) {
       await setPerson(tx, operator, { supervisorId: successor.id });
-      await handOverFromOperator(tx, operator.id, successor.id);
+      await handOverComplaints(tx, () => {}, { moves: [{ id: operator.id, toId: successor.id }] });
     }
     const complaint = await accepted(raceAgainst(t, server, handOver, () => server.file(operator)));
     assert.equal(complaint.supervisorId, successor.id);

@@ -1,68 +1,130 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "kysely";
-import { rangeEndingOn, rangeProblem, shiftDay } from "#rules";
-import { prepare, prepareOne } from "../db/executor.js";
+import {
+  ignoresDates,
+  matchesFilter,
+  rangeEndingOn,
+  rangeProblem,
+  referenceIn,
+  shiftDay,
+} from "#rules";
+import { prepare } from "../db/executor.js";
 import { invalidInput } from "../errors.js";
+import { foldedKey, plainDigits } from "../matchKeys.js";
 import { dayAt, isoOrNull, startOfDay } from "../time.js";
+import { maySee, SIDE } from "./access.js";
+import { toComplaint } from "./answers.js";
+import { countOlderUnresolved } from "./counts.js";
 import { readCursor, writeCursor } from "./cursor.js";
-import { OWNER_COLUMN, selectComplaints, toComplaint } from "./records.js";
+import { presentSiteOf } from "./presentSite.js";
+import { findByReference, selectComplaints } from "./records.js";
 
-const FILTER_WANTS_RESOLVED = { all: null, pending: false, unresolved: false, resolved: true };
+const SEARCH_BATCH = 250;
+const NO_UPPER_END = { createdAt: Number.MAX_SAFE_INTEGER, id: "" };
 
-const mapValues = (object, change) =>
-  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+const unresolved = (query) => query.where("resolvedAt", "is", null);
 
-const pageQuery = (ownerColumn, wantsResolved) =>
+const NARROW = {
+  all: (query) => query,
+  pending: unresolved,
+  unresolved,
+  resolved: (query) => query.where("resolvedAt", "is not", null),
+  unread: (query, $, side) => query.where(side.news, "is not", null),
+  // The sum keeps the index of deadlines out of it, which would need a sort.
+  overdue: (query, $) => unresolved(query).where(sql`"dueAt" + 0`, "<", $.now),
+};
+
+const pageQuery = (side, narrow) =>
   prepare((db, $) =>
-    selectComplaints(db)
-      .where(`complaints.${ownerColumn}`, "=", $.ownerId)
-      .$if(wantsResolved !== null, (query) =>
-        query.where("resolvedAt", wantsResolved ? "is not" : "is", null),
-      )
+    narrow(selectComplaints(db), $, side)
+      .where(`complaints.${side.owner}`, "=", $.ownerId)
       .where("createdAt", ">=", $.startsAt)
       .where(sql`("createdAt", complaints.id) < (${$.createdAt}, ${$.id})`)
       .orderBy("createdAt", "desc")
       .orderBy("complaints.id", "desc")
-      // One row more tells whether a page follows. A bare parameter would make SQLite plan anew.
-      .limit(sql`${$.limit} + 1`),
+      // A bare parameter would make SQLite plan anew.
+      .limit(sql`${$.count} + 0`),
   );
 
-const PAGE = mapValues(OWNER_COLUMN, (ownerColumn) =>
-  mapValues(FILTER_WANTS_RESOLVED, (wantsResolved) => pageQuery(ownerColumn, wantsResolved)),
+const PAGES = new Map(
+  Object.entries(SIDE).flatMap(([role, side]) =>
+    Object.entries(NARROW).map(([filter, narrow]) => [
+      `${role} ${filter}`,
+      pageQuery(side, narrow),
+    ]),
+  ),
 );
 
-const OLDER_UNRESOLVED = mapValues(OWNER_COLUMN, (ownerColumn) =>
-  prepareOne((db, $) => {
-    const older = db
-      .selectFrom("complaints")
-      .where(ownerColumn, "=", $.ownerId)
-      .where("resolvedAt", "is", null)
-      .where("createdAt", "<", $.startsAt);
-    // Asked apart, the newest is one step into the index rather than a comparison for each row.
-    return db.selectNoFrom([
-      older.select(db.fn.countAll().as("count")).as("count"),
-      older.select(db.fn.max("createdAt").as("newestAt")).as("newestAt"),
-    ]);
-  }),
-);
+const newestFirst = (a, b) => b.createdAt - a.createdAt || (a.id < b.id) - (a.id > b.id);
+
+/** Matched here, since neither database folds the letter case of every script alike. */
+async function searchByOperator(readRows, search, before, count) {
+  const wanted = foldedKey(search);
+  const verdicts = new Map();
+  const matches = ({ operatorId, operatorName, operatorCode }) => {
+    if (!verdicts.has(operatorId)) {
+      verdicts.set(
+        operatorId,
+        [operatorName, operatorCode].some((text) => foldedKey(text).includes(wanted)),
+      );
+    }
+    return verdicts.get(operatorId);
+  };
+  const found = [];
+  for (let last = before; ;) {
+    const rows = await readRows(last, SEARCH_BATCH);
+    found.push(...rows.filter(matches));
+    if (found.length >= count || rows.length < SEARCH_BATCH) return found;
+    last = rows.at(-1);
+    await nextTurn();
+  }
+}
+
+async function findCited(db, caller, { q, status }, now) {
+  const reference = referenceIn(plainDigits(q));
+  const row = reference && (await findByReference(db.read, reference));
+  return maySee(caller, row) && matchesFilter(toComplaint(row, caller.role, now), status)
+    ? row
+    : null;
+}
 
 /** One page of the caller's complaints, newest first. */
 export async function listComplaints(db, caller, query) {
-  const { status, limit, tz = caller.timeZone } = query;
+  const { status, limit, to, q } = query;
+  const now = Date.now();
+  const tz = query.tz ?? (await presentSiteOf(db.read, caller.id)).timeZone;
+  const today = dayAt(now, tz);
   const cursor = readCursor(query.cursor);
-  const to = query.to ?? cursor?.to ?? dayAt(Date.now(), tz);
-  const from = query.from ?? rangeEndingOn(to).from;
-  const problem = rangeProblem({ from, to });
+  const lastDay = to ?? cursor?.lastDay ?? today;
+  const from = query.from ?? rangeEndingOn(lastDay).from;
+  // Without an upper end, a start that is still to come reverses nothing.
+  const problem = (to || from <= lastDay) && rangeProblem({ from, to: lastDay });
   if (problem) throw invalidInput({ from: problem });
 
-  const scope = { ownerId: caller.id, startsAt: startOfDay(from, tz) };
-  const rangeEnd = { createdAt: startOfDay(shiftDay(to, 1), tz), id: "" };
-  const before = cursor?.last.createdAt < rangeEnd.createdAt ? cursor.last : rangeEnd;
-  const rows = await PAGE[caller.role][status](db.read, { ...scope, ...before, limit });
-  const older = cursor ? null : await OLDER_UNRESOLVED[caller.role](db.read, scope);
+  const startsAt = startOfDay(from, tz);
+  const isDated = !ignoresDates(status);
+  const end = isDated && to ? { createdAt: startOfDay(shiftDay(to, 1), tz), id: "" } : NO_UPPER_END;
+  const before = cursor?.last.createdAt < end.createdAt ? cursor.last : end;
+  const scope = { ownerId: caller.id, startsAt: isDated ? startsAt : 0, now };
+  const readRows = ({ createdAt, id }, count) =>
+    PAGES.get(`${caller.role} ${status}`)(db.read, { ...scope, createdAt, id, count });
+
+  // One row more tells whether a page follows.
+  const rows = await (q
+    ? searchByOperator(readRows, q, before, limit + 1)
+    : readRows(before, limit + 1));
+  const cited = q && (await findCited(db, caller, query, now));
+  const isNew = cited && !rows.some(({ id }) => id === cited.id);
+  if (isNew && (!cursor || newestFirst(cursor.last, cited) < 0)) {
+    rows.push(cited);
+    rows.sort(newestFirst);
+  }
+  const older = cursor ? null : await countOlderUnresolved(db.read, caller, { startsAt });
   return {
-    items: rows.slice(0, limit).map(toComplaint),
-    nextCursor: rows.length > limit ? writeCursor(to, rows[limit - 1]) : null,
+    items: rows.slice(0, limit).map((row) => toComplaint(row, caller.role, now)),
+    nextCursor: rows.length > limit ? writeCursor(lastDay, rows[limit - 1]) : null,
     olderUnresolved: older?.count ?? null,
     olderUnresolvedAt: isoOrNull(older?.newestAt ?? null),
+    today,
   };
 }

@@ -109,6 +109,55 @@ describeOnEachDatabase("The complaint list", (backend) => {
     assert.deepEqual(idsOf(pages.flat()), idsOf(filed));
   });
 
+  test("has no upper end unless asked for one, and says which day it is", async (t) => {
+    const { server, supervisor, fileAt, expectList } = await start(t);
+    const underWrongClock = await fileAt("2026-04-20T00:00Z");
+    const today = await fileAt(NOW);
+    await expectList({}, [underWrongClock, today]);
+    await expectList({ from: "2026-04-01" }, [underWrongClock]);
+    await expectList({ to: "2026-03-31" }, [today]);
+    await refused(server.list(supervisor, { from: "2025-03-30" }), "INVALID_INPUT");
+    const page = await accepted(server.list(supervisor, { tz: "Pacific/Kiritimati" }));
+    assert.equal(page.today, "2026-04-01");
+  });
+
+  test("finds unread and overdue complaints whatever the dates, as the inbox counts them", async (t) => {
+    const { server, supervisor, fileAt, expectList } = await start(t);
+    const old = await fileAt("2021-01-01T00:00Z");
+    const resolved = await fileAt("2021-01-02T00:00Z", "RESOLVED");
+    const dueNow = await fileAt("2026-03-24T12:00Z");
+    const lastWeek = { from: "2026-03-25", to: "2026-03-26" };
+    await expectList({ status: "overdue", ...lastWeek }, [old]);
+    await accepted(server.markRead(supervisor, old));
+    const unread = await accepted(server.list(supervisor, { status: "unread", ...lastWeek }));
+    assert.deepEqual(idsOf(unread.items), idsOf([dueNow, resolved]));
+    assert.deepEqual(await accepted(server.inbox(supervisor)), {
+      unreadComplaints: 2,
+      overdueComplaints: 1,
+      pendingCorrections: 0,
+    });
+  });
+
+  test("searches by name and code in any script, and by reference whatever the dates", async (t) => {
+    const { server, supervisor, fileAt } = await start(t);
+    const old = await fileAt("2021-01-01T00:00Z");
+    const fileAs = async (person) =>
+      accepted(server.file(await server.addPerson({ supervisor, ...person })));
+    const named = await fileAs({ name: "Émile 100% Тест" });
+    const coded = await fileAs({ employeeCode: `X${old.reference}` });
+    const others = await accepted(server.file((await server.addTeam()).operator));
+    const found = async (query) => idsOf((await accepted(server.list(supervisor, query))).items);
+    for (const q of ["éMILE", " тест ", "%", "१००%"])
+      assert.deepEqual(await found({ q }), [named.id]);
+    assert.deepEqual(await found({ q: `#${old.reference}` }), [old.id]);
+    assert.deepEqual(await found({ q: `#${old.reference}`, status: "resolved" }), []);
+    assert.deepEqual(await found({ q: `#${others.reference}` }), []);
+
+    const first = await accepted(server.list(supervisor, { q: old.reference, limit: 1 }));
+    const rest = await found({ q: old.reference, limit: 1, cursor: first.nextCursor });
+    assert.deepEqual([...idsOf(first.items), ...rest], [coded.id, old.id]);
+  });
+
   test("names the bad parameter", async (t) => {
     const { server, supervisor } = await start(t);
     await accepted(server.list(supervisor, { from: "2024-01-01", to: "2024-12-31", limit: 200 }));
@@ -124,6 +173,8 @@ describeOnEachDatabase("The complaint list", (backend) => {
       ["limit=201", "limit"],
       ["limit=1e1", "limit"],
       ["cursor=abc", "cursor"],
+      ["q=%00", "q"],
+      ["q=a&q=b", "q"],
     ]) {
       const { fields } = await refused(server.list(supervisor, query), "INVALID_INPUT");
       assert.deepEqual(Object.keys(fields), [field], query);

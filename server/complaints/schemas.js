@@ -1,23 +1,38 @@
 import { z } from "zod";
 import {
+  choiceProblem,
   COMPLAINT_TYPES,
   complaintProblems,
+  dayProblem,
   DESCRIPTION_MAX,
   DESCRIPTION_MIN,
-  isDay,
-  PAGE_SIZE_DEFAULT,
-  PAGE_SIZE_MAX,
+  fieldProblems,
+  FILTERS,
+  message,
+  NOTE_MAX,
+  noteProblems,
   RANGE_DEFAULT_DAYS,
+  readMarkProblems,
   REMARK_MAX,
+  SEARCH_MAX,
   statusChangeProblems,
   STATUSES,
+  textProblem,
 } from "#rules";
-import { blankAsNull, checkedBy, timestamp, trimmedText } from "../schemas.js";
+import { dayEntry } from "../attendance/schemas.js";
+import {
+  blankAsNull,
+  checkedBy,
+  day,
+  ifGiven,
+  pageSize,
+  pageSizeProblem,
+  queryCheckedBy,
+  timestamp,
+  trimmedText,
+} from "../schemas.js";
 import { isTimeZone } from "../time.js";
 import { readCursor } from "./cursor.js";
-
-const IDEMPOTENCY_KEY_MAX = 255;
-const FILTERS = ["all", "pending", "unresolved", "resolved"];
 
 const type = z.enum(COMPLAINT_TYPES);
 const status = z.enum(STATUSES);
@@ -25,16 +40,24 @@ const status = z.enum(STATUSES);
 export const complaint = z
   .object({
     id: z.string(),
+    reference: z.number().describe("Six digits or more, unique and random"),
     operatorId: z.string(),
     operatorName: z.string(),
     operatorCode: z.string(),
     supervisorId: z.string(),
+    supervisorName: z.string(),
     type,
     description: z.string(),
+    aboutDate: day.nullable(),
     status,
     createdAt: timestamp,
-    updatedAt: timestamp.describe("Later with every change"),
+    updatedAt: timestamp.describe("Later with every status change, note and hand-over"),
     resolvedAt: timestamp.nullable(),
+    dueAt: timestamp,
+    overdue: z.boolean(),
+    confidential: z.boolean(),
+    escalated: z.boolean(),
+    unread: z.boolean().describe("Someone else has acted since the caller last read it"),
   })
   .meta({ id: "Complaint" });
 
@@ -51,9 +74,30 @@ const statusChange = z
   })
   .meta({ id: "StatusChange" });
 
-export const complaintWithHistory = complaint
-  .extend({ history: z.array(statusChange).describe("Oldest first") })
-  .meta({ id: "ComplaintWithHistory" });
+const note = z
+  .object({
+    id: z.string(),
+    text: z.string(),
+    byUserId: z.string(),
+    byName: z.string(),
+    at: timestamp,
+  })
+  .meta({ id: "Note" });
+
+const handOver = z
+  .object({ fromName: z.string(), toName: z.string(), at: timestamp })
+  .meta({ id: "HandOver" });
+
+export const detail = complaint
+  .extend({
+    history: z.array(statusChange).describe("Oldest first, like notes and handOvers"),
+    notes: z.array(note),
+    handOvers: z.array(handOver),
+    aboutDay: dayEntry.omit({ photoRef: true }).nullable(),
+    canOpenDay: z.boolean().describe("The caller may read the day of aboutDate"),
+    canEscalate: z.boolean(),
+  })
+  .meta({ id: "ComplaintDetail" });
 
 export const complaintPage = z.object({
   items: z.array(complaint),
@@ -65,6 +109,7 @@ export const complaintPage = z.object({
       "How many unresolved complaints are from before the range; null after the first page",
     ),
   olderUnresolvedAt: timestamp.nullable().describe("When the newest of those was filed"),
+  today: day.describe("The server's date in tz"),
 });
 
 export const complaintId = z.object({ id: z.string() });
@@ -72,52 +117,44 @@ export const complaintId = z.object({ id: z.string() });
 export const draft = checkedBy(complaintProblems, {
   type,
   description: trimmedText(DESCRIPTION_MAX, DESCRIPTION_MIN),
-});
-
-export const filingHeaders = z.object({
-  "idempotency-key": z
-    .string()
-    .max(IDEMPOTENCY_KEY_MAX, `Idempotency-Key must be at most ${IDEMPOTENCY_KEY_MAX} characters`)
-    .optional()
-    .describe("Makes a retry safe: the same key and content file one complaint"),
+  confidential: z.boolean().default(false).describe("Send it to the grievance officer"),
+  aboutDate: day.nullable().default(null),
 });
 
 export const statusUpdate = checkedBy(statusChangeProblems, {
   status,
   remark: blankAsNull(REMARK_MAX).describe("Required for RESOLVED"),
   expectedStatus: status.optional().describe("Refuse the change unless this is the current status"),
+  expectedUpdatedAt: timestamp.optional().describe("Refuse it if anything has happened since"),
 });
 
-const textThat = (isValid, message) => z.string(message).refine(isValid, message).optional();
-const rangeDay = (label) => textThat(isDay, label).meta({ format: "date" });
+export const newNote = checkedBy(noteProblems, { text: trimmedText(NOTE_MAX) });
 
-const FILTER_PROBLEM = `Status must be one of ${FILTERS.join(", ")}`;
-const LIMIT_PROBLEM = `Limit must be a whole number from 1 to ${PAGE_SIZE_MAX}`;
+export const readMark = checkedBy(readMarkProblems, { updatedAt: timestamp });
 
-const withoutBlanks = (query) =>
-  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
+const listProblems = ({ from, to, status, tz, limit, cursor, q }) =>
+  fieldProblems({
+    from: ifGiven(from, dayProblem),
+    to: ifGiven(to, dayProblem),
+    status: ifGiven(status, (filter) => choiceProblem(filter.toLowerCase?.(), FILTERS)),
+    tz: ifGiven(tz, (zone) => !isTimeZone(zone) && message("field.notTimeZone")),
+    limit: pageSizeProblem(limit),
+    cursor: ifGiven(cursor, (text) => !readCursor(text) && message("field.badCursor")),
+    q: textProblem(q, { field: "search", min: 0, max: SEARCH_MAX }),
+  });
 
-export const listQuery = z.preprocess(
-  withoutBlanks,
-  z.object({
-    from: rangeDay("From date").describe(`Default: the ${RANGE_DEFAULT_DAYS} days that end on to`),
-    to: rangeDay("To date").describe("Included. Default: today"),
-    status: z
-      .string(FILTER_PROBLEM)
-      .toLowerCase()
-      .pipe(z.enum(FILTERS, FILTER_PROBLEM))
-      .default("all")
-      .describe(`${FILTERS.join(", ")}; in any letter case`),
-    tz: textThat(isTimeZone, "Time zone must be an IANA name, such as Asia/Kolkata").describe(
-      "The IANA zone of from and to. Default: the site's",
-    ),
-    limit: z
-      .string(LIMIT_PROBLEM)
-      .regex(/^[1-9]\d*$/, LIMIT_PROBLEM)
-      .transform(Number)
-      .refine((limit) => limit <= PAGE_SIZE_MAX, LIMIT_PROBLEM)
-      .default(PAGE_SIZE_DEFAULT)
-      .describe(`1 to ${PAGE_SIZE_MAX}. Default: ${PAGE_SIZE_DEFAULT}`),
-    cursor: textThat(readCursor, "Cursor is not valid").describe("The previous page's nextCursor"),
-  }),
-);
+export const listQuery = queryCheckedBy(listProblems, {
+  from: day.optional().describe(`Default: the ${RANGE_DEFAULT_DAYS} days that end on to, or today`),
+  to: day.optional().describe("Included. Default: no upper end"),
+  status: z
+    .string()
+    .toLowerCase()
+    .default("all")
+    .describe(`${FILTERS.join(", ")}; in any letter case`),
+  tz: z.string().optional().describe("The IANA zone of from and to. Default: the site's"),
+  limit: pageSize,
+  cursor: z.string().optional().describe("The previous page's nextCursor"),
+  q: trimmedText(SEARCH_MAX, 0)
+    .optional()
+    .describe("Part of an operator's name or code, or a reference"),
+});

@@ -1,10 +1,11 @@
 import { validatorCompiler } from "fastify-type-provider-zod";
 import { approvalRoutes } from "../approvals/routes.js";
 import { attendanceRoutes } from "../attendance/routes.js";
-import { authRoutes } from "../auth/routes.js";
+import { signInRoutes } from "../signIn/routes.js";
 import { complaintRoutes } from "../complaints/routes.js";
 import { submissionRoutes } from "../submissions/routes.js";
 import { addHealthRoute } from "./health.js";
+import { inboxRoutes } from "./inbox.js";
 
 export async function api(app, { db }) {
   app.setValidatorCompiler(validatorCompiler);
@@ -13,11 +14,12 @@ export async function api(app, { db }) {
 
   addHealthRoute(app, db);
   for (const routes of [
-    authRoutes,
+    signInRoutes,
     submissionRoutes,
     attendanceRoutes,
     approvalRoutes,
     complaintRoutes,
+    inboxRoutes,
   ]) {
     await app.register(routes, { db });
   }

@@ -1,6 +1,6 @@
 // A receipt ties an Idempotency-Key to what it saved, and commits with it.
+import { hash } from "node:crypto";
 import { ERROR } from "#rules";
-import { sha256 } from "../auth/sessions.js";
 import { writeAs } from "../auth/writeAs.js";
 import { columns, prepareOne } from "../db/executor.js";
 import { ApiError } from "../errors.js";
@@ -38,7 +38,7 @@ export function defineSubmission(kind, read) {
         key,
         userId: caller.id,
         kind,
-        fingerprint: sha256(JSON.stringify(content)),
+        fingerprint: hash("sha256", JSON.stringify(content), "base64url"),
       };
       const first = await receiptByKey(tx, receipt);
       if (first?.kind === kind && first.fingerprint === receipt.fingerprint) {

@@ -20,12 +20,4 @@ Examples:
   )
     .option("--photos <folder>", "write the photos there, and their names into the CSV")
     .action(run("export", "exportAttendance"));
-
-  defineExport(
-    "complaints",
-    "One row for each complaint, by the day on which it was filed",
-    `
-Example:
-  oag export complaints --from 2027-01-01 --to 2027-01-31 > complaints.csv`,
-  ).action(run("export", "exportComplaints"));
 }

@@ -2,7 +2,6 @@ import { PlainError } from "../../errors.js";
 import { requireAccount } from "../../people/changes.js";
 import { withDatabase } from "../database.js";
 import { ATTENDANCE_COLUMNS, attendanceRows } from "../exports/attendance.js";
-import { COMPLAINT_COLUMNS, complaintRows } from "../exports/complaints.js";
 import { checkRange, printCsv } from "../exports/printCsv.js";
 
 function exportCsv({ columns, rowsOf, noun }, { from, to, code, photos }) {
@@ -17,6 +16,3 @@ function exportCsv({ columns, rowsOf, noun }, { from, to, code, photos }) {
 
 export const exportAttendance = (options) =>
   exportCsv({ columns: ATTENDANCE_COLUMNS, rowsOf: attendanceRows, noun: "day" }, options);
-
-export const exportComplaints = (options) =>
-  exportCsv({ columns: COMPLAINT_COLUMNS, rowsOf: complaintRows, noun: "complaint" }, options);

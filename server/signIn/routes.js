@@ -9,9 +9,10 @@ import {
   signInProblems,
 } from "#rules";
 import { checkedBy, noContent, refusals, trimmedText } from "../schemas.js";
-import { toUser } from "./accounts.js";
+import { keyHeaders, keyOf } from "../submissions/routes.js";
+import { toUser } from "../auth/accounts.js";
 import { changePassword, signIn, signOut } from "./credentials.js";
-import { ANYONE } from "./guard.js";
+import { ANYONE } from "../auth/guard.js";
 
 const role = z.enum(Object.values(ROLE));
 
@@ -28,11 +29,11 @@ const user = z
   })
   .meta({ id: "User" });
 
-export async function authRoutes(app, { db }) {
+export async function signInRoutes(app, { db }) {
   app.post("/auth/login", {
     config: { access: ANYONE },
     schema: {
-      summary: "Sign in, for 30 days",
+      summary: "Sign in",
       body: checkedBy(signInProblems, {
         employeeCode: trimmedText(EMPLOYEE_CODE_MAX),
         password: z.string(),
@@ -62,14 +63,21 @@ export async function authRoutes(app, { db }) {
   app.post("/auth/password", {
     schema: {
       summary: "Change the password and end the person's other sessions",
+      headers: keyHeaders,
       body: checkedBy(passwordChangeProblems, {
         currentPassword: z.string(),
         newPassword: z.string().describe(say(PASSWORD_RULE)),
       }),
-      response: { 204: noContent, ...refusals([ERROR.INVALID_INPUT, ERROR.TOO_MANY_ATTEMPTS]) },
+      response: {
+        204: noContent,
+        ...refusals([ERROR.INVALID_INPUT, ERROR.KEY_REUSED, ERROR.TOO_MANY_ATTEMPTS]),
+      },
     },
     async handler(request, reply) {
-      await changePassword(db, request.caller, request.body, request.ip);
+      await changePassword(db, request.caller, request.body, {
+        address: request.ip,
+        key: keyOf(request),
+      });
       reply.code(204);
     },
   });

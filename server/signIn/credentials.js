@@ -1,14 +1,11 @@
+import { randomUUID } from "node:crypto";
 import { ERROR, message } from "#rules";
-import { prepare } from "../db/executor.js";
 import { ApiError, invalidInput } from "../errors.js";
-import { findAccount, toUser } from "./accounts.js";
-import { hashPassword, verifyPassword } from "./passwords.js";
-import { endSession, endSessions, requireCaller, startSession } from "./sessions.js";
-import { clearThrottle, codeSubject, countFailure, refuseIfThrottled } from "./throttle.js";
-
-const setPasswordHash = prepare((db, $) =>
-  db.updateTable("users").set({ passwordHash: $.passwordHash }).where("id", "=", $.id),
-);
+import { defineSubmission } from "../submissions/receipts.js";
+import { findAccount, savePasswordHash, toUser } from "../auth/accounts.js";
+import { hashPassword, verifyPassword } from "../auth/passwords.js";
+import { endSession, endSessions, startSession } from "../auth/sessions.js";
+import { clearThrottle, codeSubject, countFailure, refuseIfThrottled } from "../auth/throttle.js";
 
 /** The slow half of a password check, outside any lock. Returns the hash that matched, if any. */
 async function matchPassword(db, attempt, password) {
@@ -49,17 +46,25 @@ export async function signIn(db, { employeeCode, password }, address) {
 
 export const signOut = (db, caller) => db.writeFor(caller.id, (tx) => endSession(tx, caller));
 
-export async function changePassword(db, caller, { currentPassword, newPassword }, address) {
+const submitPassword = defineSubmission("password", async () => null);
+
+export async function changePassword(
+  db,
+  caller,
+  { currentPassword, newPassword },
+  { address, key },
+) {
   const attempt = { employeeCode: caller.employeeCode, address };
   const matchedHash = await matchPassword(db, attempt, currentPassword);
   // Hashed even for a wrong guess: otherwise a throttled one would show its result by its timing.
   const passwordHash = await hashPassword(newPassword);
-  const changed = await db.writeFor(codeSubject(caller.employeeCode), async (tx) => {
-    await requireCaller(tx, caller);
-    if (!(await settleAttempt(tx, attempt, matchedHash))) return false;
-    await setPasswordHash(tx, { id: caller.id, passwordHash });
+  // Nothing derived from a password is kept, so a second use of the key never counts as a repeat.
+  const submission = { subject: codeSubject(caller.employeeCode), key, content: randomUUID() };
+  const changed = await submitPassword(db, caller, submission, async (tx) => {
+    if (!(await settleAttempt(tx, attempt, matchedHash))) return null;
+    await savePasswordHash(tx, caller.id, { passwordHash });
     await endSessions(tx, caller.id, caller.tokenHash);
-    return true;
+    return { id: caller.id };
   });
   if (!changed) throw invalidInput({ currentPassword: message("currentPassword.wrong") });
 }
