@@ -2,9 +2,17 @@
 import { CORRECTION_KIND, CORRECTION_STATUS, inForceOn } from "#rules";
 import { columns, prepare } from "../db/executor.js";
 import { newId } from "../db/ids.js";
+import { dailyLimit } from "../submissions/dailyLimit.js";
 import { liveCorrections } from "./records.js";
 
 const { PENDING, APPROVED, REVOKED } = CORRECTION_STATUS;
+
+export const refuseIfSpent = dailyLimit({
+  table: "corrections",
+  byColumn: "createdBy",
+  atColumn: "createdAt",
+  max: 1000,
+});
 
 const nextInOrder = (db, column, rows) =>
   rows.select((eb) => eb(db.fn.coalesce(db.fn.max(column), eb.lit(0)), "+", eb.lit(1)).as("next"));

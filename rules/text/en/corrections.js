@@ -21,6 +21,8 @@ export default {
   "period.tooLong": "A day can have at most 24 hours of work",
   "period.overlaps": "These times overlap the work counted on {date}",
 
+  "field.notCount": "This must be a whole number",
+
   "reason.required": "Reason is required",
   "reason.tooLong": "Reason must be at most {max} characters",
 };
