@@ -22,7 +22,6 @@ export const CORRECTION_FILTERS = ["pending", "decided", "all"];
 export const REASON_MAX = 500;
 export const PERIODS_MAX = 2;
 export const LEAVE_DAYS_MAX = 62;
-export const LEAVE_AHEAD_DAYS_MAX = 366;
 
 const { PENDING, APPROVED, DECLINED, WITHDRAWN, REVOKED } = CORRECTION_STATUS;
 
@@ -97,6 +96,9 @@ function dateProblem({ date, kind }, { today, hasPunch }) {
   return !mayBeAhead && today !== undefined && date > today ? message("correction.dayAhead") : null;
 }
 
+// Only ever compared as text, so a 29 February that does not exist does no harm.
+const yearAfter = (day) => `${Number(day.slice(0, 4)) + 1}${day.slice(4)}`;
+
 function lastDateProblem({ date, kind, lastDate }, today) {
   if (lastDate != null && !isDay(lastDate)) return dayProblem(lastDate);
   if (!isDay(date)) return null;
@@ -106,7 +108,7 @@ function lastDateProblem({ date, kind, lastDate }, today) {
   if (daysBetween(date, last) >= LEAVE_DAYS_MAX) {
     return message("leave.tooLong", { max: LEAVE_DAYS_MAX });
   }
-  const isTooFar = today !== undefined && daysBetween(today, last) > LEAVE_AHEAD_DAYS_MAX;
+  const isTooFar = today !== undefined && last > yearAfter(today);
   return isTooFar ? message("leave.tooFar") : null;
 }
 

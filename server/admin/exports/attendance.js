@@ -1,10 +1,11 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { minutesWorked, PUNCH } from "#rules";
-import { stateOf } from "../../attendance/days.js";
-import { prepareOne } from "../../db/executor.js";
+import { minutesBetween, PUNCH } from "#rules";
+import { countDays } from "../../attendance/entries.js";
+import { recordedDayPages, stateOf } from "../../attendance/records.js";
+import { readAccounts } from "../../auth/accounts.js";
+import { readJpeg } from "../../photos/store.js";
 import { localTime } from "./localTime.js";
-import { pagesOf } from "./pages.js";
 
 const KINDS = Object.keys(PUNCH);
 const PUNCH_FIELDS = ["At", "Lat", "Lng", "AccuracyM", "Address", "Mocked", "Photo"];
@@ -12,62 +13,76 @@ const PUNCH_FIELDS = ["At", "Lat", "Lng", "AccuracyM", "Address", "Mocked", "Pho
 export const ATTENDANCE_COLUMNS = [
   ...["employeeCode", "name", "department", "site", "date", "state", "minutesWorked"],
   ...KINDS.flatMap((kind) => PUNCH_FIELDS.map((field) => kind + field)),
+  ...KINDS.map((kind) => `${kind}DistanceM`),
+  ...["mark", "countedMinutes"],
 ];
 
-const photoById = prepareOne((db, $) =>
-  db.selectFrom("photos").select("jpeg").where("id", "=", $.id),
-);
-
-/** The code is only a hint, cut down to what every file system takes; the id makes it unique. */
-function photoName(day, kind) {
-  const hint = day.employeeCode.replace(/[^A-Za-z0-9-]/g, "-");
-  return `${day.date}_${hint}_${kind}_${day[`${kind}PhotoId`]}.jpg`;
+/** Returns the file's name, or null if the photo has been removed. */
+async function writePhoto(executor, { record, account }, kind, folder) {
+  const { photoRef } = record[kind];
+  const jpeg = await readJpeg(executor, photoRef);
+  if (!jpeg) return null;
+  // The code is only a hint, cut down to what every file system takes; the id makes it unique.
+  const hint = account.employeeCode.replace(/[^A-Za-z0-9-]/g, "-");
+  const name = `${record.date}_${hint}_${kind}_${photoRef}.jpg`;
+  writeFileSync(path.join(folder, name), jpeg, { mode: 0o600 });
+  return name;
 }
 
-async function writePhotos(executor, day, folder) {
-  for (const kind of KINDS.filter((kind) => day[`${kind}At`] !== null)) {
-    const { jpeg } = await photoById(executor, { id: day[`${kind}PhotoId`] });
-    writeFileSync(path.join(folder, photoName(day, kind)), jpeg, { mode: 0o600 });
+function punchCells({ record, photoNames }, kind) {
+  if (record[kind] === null) return PUNCH_FIELDS.map(() => null);
+  const { at, lat, lng, accuracyM, address, mocked } = record[kind];
+  return [localTime(at, record.timeZone), lat, lng, accuracyM, address, mocked, photoNames[kind]];
+}
+
+function toRow(day, now) {
+  const { record, account, entry } = day;
+  return [
+    account.employeeCode,
+    account.name,
+    entry.department,
+    entry.site,
+    record.date,
+    stateOf(record, now),
+    record.checkOut && minutesBetween(record.checkIn.at, record.checkOut.at),
+    ...KINDS.flatMap((kind) => punchCells(day, kind)),
+    ...KINDS.map((kind) => record[kind]?.distanceM),
+    entry.mark,
+    entry.minutesWorked,
+  ];
+}
+
+/** Each record with its `account` and its counted `entry`. */
+async function describeDays(executor, records, now) {
+  const accounts = await readAccounts(executor, [...new Set(records.map(({ userId }) => userId))]);
+  const accountsById = new Map(accounts.map((account) => [account.id, account]));
+  const days = [];
+  // A date at a time, since a page's dates may lie years apart.
+  for (const date of new Set(records.map((record) => record.date))) {
+    const ofDate = records.filter((record) => record.date === date);
+    const userIds = ofDate.map(({ userId }) => userId);
+    const entries = await countDays(executor, userIds, { from: date, to: date }, now);
+    for (const record of ofDate) {
+      const [entry] = entries.get(record.userId);
+      days.push({ record, account: accountsById.get(record.userId), entry, photoNames: {} });
+    }
   }
+  return days;
 }
-
-const punchCells = (day, kind, withPhoto) =>
-  day[`${kind}At`] === null
-    ? PUNCH_FIELDS.map(() => null)
-    : [
-        localTime(day[`${kind}At`], day.timeZone),
-        day[`${kind}Lat`],
-        day[`${kind}Lng`],
-        day[`${kind}AccuracyM`],
-        day[`${kind}Address`],
-        day[`${kind}Mocked`] === 1,
-        withPhoto ? photoName(day, kind) : null,
-      ];
 
 /** Pages of rows, by date. With `photoFolder`, a row's photos are written before it is yielded. */
-export async function* attendanceRows(executor, { from, to, userId, photoFolder }) {
+export async function* attendanceRows(executor, { from, to, userId, siteName, photoFolder }) {
   if (photoFolder) mkdirSync(photoFolder, { recursive: true, mode: 0o700 });
-  const query = executor
-    .selectFrom("attendanceDays")
-    .innerJoin("users", "users.id", "userId")
-    .innerJoin("sites", "sites.id", "attendanceDays.siteId")
-    .selectAll("attendanceDays")
-    .select(["employeeCode", "users.name", "department", "sites.name as site"])
-    .where("date", "<=", to)
-    .$if(Boolean(userId), (everyone) => everyone.where("userId", "=", userId));
-
-  for await (const days of pagesOf(query, { date: "date", userId: "userId" }, [from, ""])) {
+  for await (const records of recordedDayPages(executor, { from, to, userId })) {
     const now = Date.now();
-    if (photoFolder) for (const day of days) await writePhotos(executor, day, photoFolder);
-    yield days.map((day) => [
-      day.employeeCode,
-      day.name,
-      day.department,
-      day.site,
-      day.date,
-      stateOf(day, now),
-      day.checkOutAt === null ? null : minutesWorked(day.checkInAt, day.checkOutAt),
-      ...KINDS.flatMap((kind) => punchCells(day, kind, Boolean(photoFolder))),
-    ]);
+    const days = (await describeDays(executor, records, now)).filter(
+      ({ entry }) => siteName === undefined || entry.site === siteName,
+    );
+    for (const day of photoFolder ? days : []) {
+      for (const kind of KINDS.filter((kind) => day.record[kind])) {
+        day.photoNames[kind] = await writePhoto(executor, day, kind, photoFolder);
+      }
+    }
+    yield days.map((day) => toRow(day, now));
   }
 }

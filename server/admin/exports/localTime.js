@@ -1,25 +1,11 @@
-import { TZDate } from "@date-fns/tz";
 import { MINUTE_MS } from "#rules";
-
-// Asking Intl for an offset is slow, and zones change theirs only on the quarter hour.
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-const REMEMBERED_MAX = 10_000;
-const offsets = new Map();
-
-function offsetAt(instant, timeZone) {
-  const key = `${Math.floor(instant / QUARTER_HOUR_MS)} ${timeZone}`;
-  if (!offsets.has(key)) {
-    if (offsets.size === REMEMBERED_MAX) offsets.clear();
-    const date = new TZDate(instant, timeZone);
-    const text = date.toISOString().slice(-"+00:00".length);
-    offsets.set(key, { ms: -date.getTimezoneOffset() * MINUTE_MS, text });
-  }
-  return offsets.get(key);
-}
+import { offsetAt } from "../../time.js";
 
 /** ISO 8601 with the zone's offset at that instant; null stays null. */
 export function localTime(instant, timeZone) {
   if (instant === null) return null;
-  const offset = offsetAt(instant, timeZone);
-  return new Date(instant + offset.ms).toISOString().replace("Z", offset.text);
+  const offsetMs = Math.round(offsetAt(instant, timeZone)) * MINUTE_MS;
+  const hoursAndMinutes = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+  const offset = `${offsetMs < 0 ? "-" : "+"}${hoursAndMinutes}`;
+  return new Date(instant + offsetMs).toISOString().replace("Z", offset);
 }
