@@ -109,11 +109,26 @@ const rowsInRange = prepare((db, $) =>
   touching(selectCorrections(db), $).where("userId", "=", $.userId).orderBy("corrections.id"),
 );
 
-/** All of a person's Corrections that cover `date`, whatever became of them, oldest first. */
-export async function correctionsOn(executor, userId, date) {
-  const rows = await rowsInRange(executor, { userId, ...searchOf({ from: date, to: date }) });
+/** All of a person's Corrections that touch a range, whatever became of them, oldest first. */
+export async function correctionsIn(executor, userId, range) {
+  const rows = await rowsInRange(executor, { userId, ...searchOf(range) });
   return withHistories(executor, rows.map(toRow));
 }
+
+export const correctionsOn = (executor, userId, date) =>
+  correctionsIn(executor, userId, { from: date, to: date });
+
+/** The `{at, status, remark}` of each step that a person took on other people's corrections. */
+export const findStepsBy = (executor, userId) =>
+  executor
+    .selectFrom("correctionSteps")
+    .innerJoin("corrections", "corrections.id", "correctionId")
+    .select(["at", "correctionSteps.status"])
+    .select(sql`CASE "position" WHEN 1 THEN reason ELSE remark END`.as("remark"))
+    .where("byUserId", "=", userId)
+    .where("userId", "<>", userId)
+    .orderBy("at")
+    .execute();
 
 const everyPending = prepare((db) => selectCorrections(db).where("status", "=", PENDING));
 
