@@ -45,7 +45,8 @@ function countedSpans(facts) {
 }
 
 function refuseOverlap(spans, nearby) {
-  const overlaps = (other) => spans.some(({ start, end }) => start < other.end && other.start < end);
+  const overlaps = (other) =>
+    spans.some(({ start, end }) => start < other.end && other.start < end);
   const clash = nearby.find((day) => countedSpans(day).some(overlaps));
   if (clash) throw invalidInput({ periods: message("period.overlaps", { date: clash.date }) });
 }

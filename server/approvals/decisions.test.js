@@ -77,8 +77,14 @@ describeOnEachDatabase("deciding a correction", (backend) => {
     const first = await ask(worked("12", "12T22:00", "13T09:00"));
     const second = await ask(worked("14", "13T08:30", "13T18:00"));
     await accepted(api.decide(supervisor, first, APPROVE));
-    for (const [correction, decision] of [[second, APPROVE], [ruledOut, REVOKE]]) {
-      const { fields } = await refused(api.decide(supervisor, correction, decision), "INVALID_INPUT");
+    for (const [correction, decision] of [
+      [second, APPROVE],
+      [ruledOut, REVOKE],
+    ]) {
+      const { fields } = await refused(
+        api.decide(supervisor, correction, decision),
+        "INVALID_INPUT",
+      );
       assert.match(fields.periods, /overlap the work counted on 2027-01-12/);
     }
 
@@ -117,7 +123,10 @@ describeOnEachDatabase("deciding a correction", (backend) => {
     await ask(worked("13", "13T04:00", "13T06:00"));
     await punch("13T08:00", "13T17:00");
     const { minutesWorked, corrections } = await dayOf("13");
-    assert.deepEqual([minutesWorked, corrections.map(({ status }) => status)], [540, ["REVOKED", "PENDING"]]);
+    assert.deepEqual(
+      [minutesWorked, corrections.map(({ status }) => status)],
+      [540, ["REVOKED", "PENDING"]],
+    );
   });
 
   test("pending requests follow the operator, even in mid-decision", async (t) => {
@@ -145,7 +154,13 @@ describeOnEachDatabase("deciding a correction", (backend) => {
   test("of simultaneous writes that exclude each other, exactly one wins", async (t) => {
     const { api, supervisor, operator, ask } = await startPlant(t, backend);
     const together = (...requests) =>
-      raceAgainst(t, api, () => {}, () => Promise.all(requests.map((send) => send())), { writes: requests.length });
+      raceAgainst(
+        t,
+        api,
+        () => {},
+        () => Promise.all(requests.map((send) => send())),
+        { writes: requests.length },
+      );
 
     const requests = await times(4, () => () => api.correct(operator, notWorked("05")));
     assert.deepEqual(tally(await together(...requests)), { 201: 1, 409: 3 });

@@ -30,7 +30,8 @@ async function findOpenDays(tx, userIds, month, today, now) {
   for (const batch of batchesOf(userIds)) {
     const range = { from: dates[0], to: dates.at(-1) };
     for (const [userId, days] of await factsOfDays(tx, batch, range, now)) {
-      for (const { date, employed, closed } of days) if (employed && !closed) open.push({ userId, date });
+      for (const { date, employed, closed } of days)
+        if (employed && !closed) open.push({ userId, date });
     }
   }
   return open;

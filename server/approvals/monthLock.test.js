@@ -72,7 +72,10 @@ describeOnEachDatabase("locking a month", (backend) => {
   });
 
   test("later hours or another zone do not open its last day again", async (t) => {
-    const { api, setClock, operator } = await startPlant(t, backend, { shift: null, weeklyOff: [] });
+    const { api, setClock, operator } = await startPlant(t, backend, {
+      shift: null,
+      weeklyOff: [],
+    });
     setClock("2027-02-01T00:30Z");
     await closeMonth(api.db, MONTH);
     const monthNow = async () => (await accepted(api.month(operator, { month: MONTH }))).totals;
@@ -90,7 +93,10 @@ describeOnEachDatabase("locking a month", (backend) => {
     const entered = await enter(notWorked("12"));
     setClock("2027-02-03T12:00Z");
     const revoke = () => api.decide(supervisor, entered, REVOKE);
-    await refused(raceAgainst(t, api, (tx) => lockMonth(tx, MONTH), revoke), "MONTH_LOCKED");
+    await refused(
+      raceAgainst(t, api, (tx) => lockMonth(tx, MONTH), revoke),
+      "MONTH_LOCKED",
+    );
   });
 
   test("a punch, two approvals, a withdrawal and a lock never interleave", async (t) => {

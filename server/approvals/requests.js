@@ -19,18 +19,23 @@ export function makeCorrection(db, arrivedAs, body, key) {
     periods: body.periods ?? [],
     reason,
   };
-  return submit(db, arrivedAs, { subject: draft.userId, key, content: draft }, async (tx, caller) => {
-    const isOwn = draft.userId === caller.id;
-    if (!isOwn) await requireSubject(tx, caller, draft.userId);
-    else if (caller.role !== ROLE.OPERATOR) {
-      throw invalidInput({ userId: message("correction.chooseOperator") });
-    } else if (!caller.supervisorId) throw new ApiError(ERROR.NO_SUPERVISOR);
+  return submit(
+    db,
+    arrivedAs,
+    { subject: draft.userId, key, content: draft },
+    async (tx, caller) => {
+      const isOwn = draft.userId === caller.id;
+      if (!isOwn) await requireSubject(tx, caller, draft.userId);
+      else if (caller.role !== ROLE.OPERATOR) {
+        throw invalidInput({ userId: message("correction.chooseOperator") });
+      } else if (!caller.supervisorId) throw new ApiError(ERROR.NO_SUPERVISOR);
 
-    const now = Date.now();
-    const status = isOwn ? CORRECTION_STATUS.PENDING : CORRECTION_STATUS.APPROVED;
-    await refuseIfSpent(tx, caller.id, now);
-    await checkCorrection(tx, draft, status, now);
-    const id = await addCorrection(tx, draft, { status, at: now, byUserId: caller.id });
-    return readCorrection(tx, caller, id);
-  });
+      const now = Date.now();
+      const status = isOwn ? CORRECTION_STATUS.PENDING : CORRECTION_STATUS.APPROVED;
+      await refuseIfSpent(tx, caller.id, now);
+      await checkCorrection(tx, draft, status, now);
+      const id = await addCorrection(tx, draft, { status, at: now, byUserId: caller.id });
+      return readCorrection(tx, caller, id);
+    },
+  );
 }

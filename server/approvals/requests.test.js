@@ -64,7 +64,10 @@ describeOnEachDatabase("asking for a correction", (backend) => {
       [["APPROVED", supervisor.id]],
     );
     const marks = await Promise.all(["15", "16", "17", "18", "19"].map(dayOf));
-    assert.deepEqual(marks.map(({ mark }) => mark), [null, "LEAVE", "OFF", "LEAVE", null]);
+    assert.deepEqual(
+      marks.map(({ mark }) => mark),
+      [null, "LEAVE", "OFF", "LEAVE", null],
+    );
 
     const other = await api.addTeam();
     const forUser = (userId) => ({ ...notWorked("12"), userId });
@@ -131,7 +134,9 @@ describeOnEachDatabase("asking for a correction", (backend) => {
       [worked("17", "18T09:00", "18T10:00"), "18"],
     ]) {
       const { fields } = await refused(api.correct(operator, body), "INVALID_INPUT");
-      assert.deepEqual(fields, { periods: `These times overlap the work counted on ${january(date)}` });
+      assert.deepEqual(fields, {
+        periods: `These times overlap the work counted on ${january(date)}`,
+      });
     }
     await ask(worked("12", "12T02:00", "12T06:00", "12T22:00", "13T08:00"));
     await enter(notWorked("15"));

@@ -75,7 +75,18 @@ async function correctionTables(executor, { id }) {
     {
       name: "corrections.csv",
       holds: "Each correction and leave, with a row for each step in its history",
-      columns: ["id", "date", "lastDate", "kind", "periods", "reason", "status", "by", "at", "remark"],
+      columns: [
+        "id",
+        "date",
+        "lastDate",
+        "kind",
+        "periods",
+        "reason",
+        "status",
+        "by",
+        "at",
+        "remark",
+      ],
       records: corrections.flatMap((correction) =>
         correction.history.map((step) => ({
           ...correction,
@@ -136,7 +147,7 @@ async function complaintTables(executor, { id }, choice) {
 async function* countedRows(executor, account, spells, today) {
   for (const spell of spells) {
     const last = spell.to < today ? spell.to : today;
-    for (let from = spell.from; from <= last; ) {
+    for (let from = spell.from; from <= last;) {
       const { to } = rangeOfMonth(monthOf(from));
       const range = { from, to: to < last ? to : last };
       for await (const people of countedPeople(executor, { accounts: [account], range })) {

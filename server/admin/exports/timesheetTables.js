@@ -77,7 +77,11 @@ function summaryTable(dates) {
   const days = (field, heading) => make.number(field, heading, 3.8, { upright: true });
   const minutes = (field, heading) => make.number(field, heading, 6.5, { upright: true });
   const hours = (field, heading) =>
-    make.number(field, heading, 7, { upright: true, format: "0.00", convert: (count) => count / 60 });
+    make.number(field, heading, 7, {
+      upright: true,
+      format: "0.00",
+      convert: (count) => count / 60,
+    });
   return {
     name: "Timesheet",
     headingHeight: 84,
@@ -108,7 +112,11 @@ function dailyTable() {
   // A sheet's dates have no zone, and exceljs writes a Date's UTC reading.
   const asDate = { format: "ddd dd mmm", convert: (date) => new Date(date) };
   const asTime = { format: "dd mmm hh:mm", convert: (time) => new Date(`${time}Z`) };
-  const inWords = (flags) => flags.split(" ").map((flag) => FLAG_WORDS[flag]).join(", ");
+  const inWords = (flags) =>
+    flags
+      .split(" ")
+      .map((flag) => FLAG_WORDS[flag])
+      .join(", ");
   return {
     name: "Daily",
     headingHeight: 30,

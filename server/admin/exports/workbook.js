@@ -94,10 +94,11 @@ export async function writeWorkbook(file, tables, onRow) {
     lastModifiedBy: "oag",
   });
   async function fill() {
-    for (const table of tables) await addSheet(workbook, table, (...at) => {
-      if (stream.errored) throw stream.errored;
-      onRow(...at);
-    });
+    for (const table of tables)
+      await addSheet(workbook, table, (...at) => {
+        if (stream.errored) throw stream.errored;
+        onRow(...at);
+      });
     await workbook.commit();
   }
   try {
