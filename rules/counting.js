@@ -49,14 +49,15 @@ export function countPeriods(date, periods, terms) {
 
 /** The mark of a day with no work and no leave. */
 function emptyMarkOf(facts) {
-  const { date, shift, offsets, weeklyOff, holiday, today, now } = facts;
+  const { date, shift, offsets, weeklyOff, holiday, today, now, closed, locked } = facts;
   if (!facts.employed) return null;
   if (holiday !== null) return MARK.HOLIDAY;
   if (weeklyOff?.includes(weekdayOf(date))) return MARK.OFF;
-  if (date > today) return null;
+  // A locked month is over, even if a change of hours, zone or clock says otherwise.
+  if (date > today && !locked) return null;
   const mayStillCome = () =>
     date === today || (shift !== null && now < shiftSpan(date, shift, offsets).end);
-  if (!facts.closed && mayStillCome()) return MARK.EXPECTED;
+  if (!closed && !locked && mayStillCome()) return MARK.EXPECTED;
   return weeklyOff === null || date < facts.accountMadeOn ? MARK.NO_RECORD : MARK.ABSENT;
 }
 
@@ -109,7 +110,7 @@ function markedWork(facts, terms) {
     const mark = idleMark(terms, Boolean(leave));
     return { mark, periods: [], spans: [], corrected: Boolean(times) || mark === MARK.LEAVE };
   }
-  const unfinished = facts.closed ? MARK.UNSETTLED : MARK.AT_WORK;
+  const unfinished = facts.closed || facts.locked ? MARK.UNSETTLED : MARK.AT_WORK;
   return {
     mark: checkOut ? MARK.PRESENT : unfinished,
     periods: [
@@ -125,7 +126,7 @@ function markedWork(facts, terms) {
  * The DayEntry of one person's date, from its `facts`:
  *
  * - `date`, and for it `site`, `department`, `timeZone`, `offsets`, `shift`, `grace`, `weeklyOff`
- *   (null if not set), `holiday` (its name or null), `employed` and `closed`
+ *   (null if not set), `holiday` (its name or null), `employed`, `closed` and `locked`
  * - `checkIn` and `checkOut`: null, or `{at, place, mocked, photoRef}` with `at` an instant
  * - `corrections`: the person's, of any dates, in the order of their approval
  * - `accountMadeOn`, `today` (their current day) and `now`
