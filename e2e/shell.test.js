@@ -66,12 +66,15 @@ describeInChromium("Back, double taps and languages in Chromium", (app) => {
 
   test("a language is fetched only when it is wanted, and the page declares it", async (t) => {
     const { sentences } = await LANGUAGES.ta.load();
-    const phone = await app.open(t);
+    const phone = await app.open(t, { serviceWorkers: "block" });
     const fetched = () =>
       phone.page.evaluate(() => performance.getEntriesByType("resource").map(({ name }) => name));
     await phone.fill({ "Employee ID": "E1" });
     assert.doesNotMatch((await fetched()).join(), /\/(hi|ta)-/);
 
+    await phone.page.route("**/ta-*", (route) => route.abort(), { times: 1 });
+    await phone.choose("தமிழ்");
+    await phone.see("Connect to get this language.");
     await phone.choose("தமிழ்");
     await phone.field(sentences["language.label"]).waitFor();
     assert.match((await fetched()).join(), /\/ta-/);

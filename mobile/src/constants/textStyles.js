@@ -10,11 +10,11 @@ export const textStyles = StyleSheet.create({
   body: { color: palette.text, fontSize: 15, lineHeight: 21 },
   secondary: { color: palette.secondary, fontSize: 14, lineHeight: 20 },
   caption: { color: palette.muted, fontSize: 12, lineHeight: 17 },
+  // No letter spacing, which would break the line that joins Hindi's letters.
   fieldLabel: {
     color: palette.secondary,
     fontSize: 12,
     fontWeight: "700",
-    letterSpacing: 0.6,
     textTransform: "uppercase",
   },
 });

@@ -33,6 +33,8 @@ export const formatWeekday = writer({ weekday: "short" });
 
 export const formatMonth = writer({ month: "long", year: "numeric" });
 
+export const formatMonthName = writer({ month: "short" });
+
 const writeTime = writer({ hour: "2-digit", minute: "2-digit" });
 
 // The phone's own zone may skip this time on the real date, but skips none on this one.

@@ -61,7 +61,6 @@ const styles = StyleSheet.create({
     color: palette.navy,
     fontSize: 11,
     fontWeight: "800",
-    letterSpacing: 0.6,
     maxWidth: "100%",
     overflow: "hidden",
     paddingHorizontal: 6,
