@@ -3,8 +3,6 @@ import { among } from "../db/among.js";
 import { prepare, prepareOne } from "../db/executor.js";
 import { foldedKey, matchKey } from "../matchKeys.js";
 
-export { matchKey };
-
 /** All that a request needs to know of its caller. */
 const ACCOUNT_COLUMNS = [
   "id",
@@ -16,13 +14,7 @@ const ACCOUNT_COLUMNS = [
   "passwordIsTemporary",
 ].map((column) => `users.${column}`);
 
-export const selectAccounts = (db) =>
-  db
-    .selectFrom("users")
-    .innerJoin("sites", "sites.id", "users.siteId")
-    .select(ACCOUNT_COLUMNS)
-    .select(["users.siteId", "users.department"])
-    .select(["sites.name as site", "timeZone", "closingTime"]);
+export const selectAccounts = (db) => db.selectFrom("users").select(ACCOUNT_COLUMNS);
 
 const accountById = prepareOne((db, $) => selectAccounts(db).where("users.id", "=", $.id));
 const accountsById = prepare((db, $) => selectAccounts(db).where(among(db, "users.id", $.ids)));
@@ -66,17 +58,6 @@ export async function findAccount(executor, employeeCode) {
 /** A generated password is temporary; one that somebody chose is not. */
 export const savePasswordHash = (tx, id, { passwordHash, isTemporary = false }) =>
   updatePassword(tx, { id, passwordHash, passwordIsTemporary: Number(isTemporary) });
-
-export const toUser = (account) => ({
-  id: account.id,
-  employeeCode: account.employeeCode,
-  name: account.name,
-  role: account.role,
-  department: account.department,
-  site: account.site,
-  supervisorId: account.supervisorId,
-  active: account.active === 1,
-});
 
 export const hasAccounts = async (executor) =>
   Boolean(await executor.selectFrom("users").select("id").limit(1).executeTakeFirst());

@@ -1,80 +1,78 @@
-import { newPasswordProblem, say } from "#rules";
+// Saves what plan.js works out.
 import { findAccount } from "../auth/accounts.js";
-import { hashPassword } from "../auth/passwords.js";
 import { endSessions } from "../auth/sessions.js";
-import { clearThrottle } from "../auth/throttle.js";
-import { handOverFromOperator, handOverFromSupervisor } from "../complaints/handOver.js";
+import { administer } from "../changeLog/administer.js";
+import { handOverComplaints } from "../complaints/handOver.js";
 import { PlainError } from "../errors.js";
-import { planChanges, unknownPerson } from "./plan.js";
-import {
-  batchesOf,
-  findUnresolvedPairs,
-  insertSites,
-  savePasswordHash,
-  savePeople,
-} from "./queries.js";
-import { randomPassword } from "./randomPassword.js";
+import { saveSpells, saveStretches } from "../postings/store.js";
+import { saveSites } from "../sites/sites.js";
+import { planChanges } from "./plan.js";
+import { savePeople } from "./queries.js";
+import { unknownPerson } from "./roster.js";
+import { logSiteChanges } from "./siteChanges.js";
 
-const HASH_BATCH_SIZE = 100;
-
-export function checkNewPassword(password) {
-  const problem = newPasswordProblem(password);
-  if (problem) throw new PlainError(say(problem));
-}
-
-/** A password, random unless one is `chosen`, and its hash. Slow: never call it under the lock. */
-export async function makeCredential(chosen) {
-  const password = chosen ?? randomPassword();
-  checkNewPassword(password);
-  return { password, passwordHash: await hashPassword(password) };
-}
-
-/** A credential for each newcomer of a plan, by `codeKey`. */
-export async function makeCredentials({ added }, { chosen, onProgress } = {}) {
-  const credentials = new Map();
-  for (const batch of batchesOf(added, HASH_BATCH_SIZE)) {
-    const made = await Promise.all(batch.map(() => makeCredential(chosen)));
-    batch.forEach((person, index) => credentials.set(person.codeKey, made[index]));
-    onProgress?.(credentials.size, added.length);
+function logPlan(log, { newSites, added, changes }) {
+  const logFor = ({ id, employeeCode }, change) =>
+    log({ subject: employeeCode, userId: id, ...change });
+  for (const site of newSites) logSiteChanges(log, { site });
+  for (const person of added) {
+    for (const [field, to] of Object.entries(person.details)) {
+      if (to !== null) logFor(person, { field, to });
+    }
   }
-  return credentials;
+  const firstDates = new Map();
+  for (const { person, field, from, to, during } of changes) {
+    logFor(person, { field, from, to });
+    if (during) firstDates.set(person, during.from);
+  }
+  for (const [person, to] of firstDates) logFor(person, { field: "postingFrom", to });
 }
 
-async function moveComplaints(tx, { reassigned, successions }) {
-  const supervisorOf = new Map(reassigned.map((person) => [person.id, person.supervisorId]));
-  let moved = 0;
-  for (const pair of await findUnresolvedPairs(tx, "operatorId", [...supervisorOf.keys()])) {
-    moved += await handOverFromOperator(tx, pair.operatorId, supervisorOf.get(pair.operatorId));
+async function savePlan(tx, log, plan, credentialOf) {
+  for (const person of plan.added) {
+    const { passwordHash, isTemporary } = credentialOf(person);
+    Object.assign(person, { passwordHash, passwordIsTemporary: Number(isTemporary) });
   }
-  for (const { person, successor } of successions) {
-    moved += await handOverFromSupervisor(tx, person.id, successor.id);
-  }
-  return moved;
+  await saveSites(tx, plan.newSites);
+  await savePeople(tx, [...plan.added, ...plan.updated]);
+  await saveStretches(tx, plan.histories.people, plan.histories.since);
+  await saveSpells(tx, plan.histories.people);
+  for (const person of plan.signedOut) await endSessions(tx, person.id);
+  logPlan(log, plan);
+  const complaints = plan.handOver && (await handOverComplaints(tx, log, plan.handOver));
+  return { ...plan, complaints };
 }
 
-/** Carries out all the requests or none. Returns their plan, with `complaintsMoved`. */
-export const saveChanges = (db, requests, credentials = new Map()) =>
-  db.write(async (tx) => {
+/**
+ * Carries out all the requests of a command, such as "user update", or none. Returns their plan,
+ * with how many `complaints` `{moved, stayed}` if any could have.
+ */
+export const saveChanges = (db, command, requests, credentials = new Map()) =>
+  administer(db, command, async (tx, log) => {
     // Planned afresh, since people may have changed while the passwords were being hashed.
     const plan = await planChanges(tx, requests);
-    if (plan.added.length !== credentials.size) {
-      throw new PlainError("Another command added some of these people meanwhile. Try again.");
+    const { added } = plan;
+    if (added.length !== credentials.size || !added.every((one) => credentials.has(one.codeKey))) {
+      throw new PlainError("Another command changed some of these people meanwhile. Try again.");
     }
-    for (const person of plan.added) {
-      person.passwordHash = credentials.get(person.codeKey).passwordHash;
-    }
-    await insertSites(tx, plan.newSites);
-    await savePeople(tx, [...plan.added, ...plan.updated]);
-    for (const person of plan.signedOut) await endSessions(tx, person.id);
-    return { ...plan, complaintsMoved: await moveComplaints(tx, plan) };
+    return savePlan(tx, log, plan, (person) => credentials.get(person.codeKey));
   });
 
-/** Adds one person, and returns their `id` and their `password`: random unless one is given. */
-export async function addPerson(db, { password: chosen, ...details }) {
-  const requests = [{ ...details, mustExist: false }];
-  const credentials = await makeCredentials(await planChanges(db.read, requests), { chosen });
-  const [person] = (await saveChanges(db, requests, credentials)).added;
-  return { id: person.id, password: credentials.get(person.codeKey).password };
+const UNDO = new Error("Only a rehearsal");
+
+/** What `saveChanges` would return or throw. Only saving shows where complaints would go. */
+export async function rehearseChanges(db, requests) {
+  let outcome;
+  try {
+    await db.write(async (tx) => {
+      const noCredential = () => ({ passwordHash: "", isTemporary: true });
+      outcome = await savePlan(tx, () => {}, await planChanges(tx, requests), noCredential);
+      throw UNDO;
+    });
+  } catch (error) {
+    if (error !== UNDO) throw error;
+  }
+  return outcome;
 }
 
 export async function requireAccount(executor, employeeCode) {
@@ -82,10 +80,3 @@ export async function requireAccount(executor, employeeCode) {
   if (!account) throw new PlainError(unknownPerson(employeeCode));
   return account;
 }
-
-export const resetPassword = (db, account, { passwordHash }) =>
-  db.write(async (tx) => {
-    await savePasswordHash(tx, account.id, passwordHash);
-    await endSessions(tx, account.id);
-    await clearThrottle(tx, account.employeeCode);
-  });

@@ -1,56 +1,26 @@
 // These work on many people at once: a long staff list must not hold the write lock for long.
-import { selectAccounts, toUser } from "../auth/accounts.js";
+import { fromExcluded, inBatches } from "../db/batches.js";
 
-const BATCH_SIZE = 1000;
+const CHANGEABLE = [
+  "employeeCode",
+  "codeKey",
+  "foldedKey",
+  "name",
+  "role",
+  "supervisorId",
+  "active",
+];
+const COLUMNS = ["id", ...CHANGEABLE, "createdOn", "passwordHash", "passwordIsTemporary"];
 
-/** The details that a change may alter. */
-export const CHANGEABLE = ["name", "role", "department", "siteId", "supervisorId", "active"];
+export const readPeople = (executor) => executor.selectFrom("users").select(COLUMNS).execute();
 
-export function* batchesOf(items, size = BATCH_SIZE) {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}
-
-async function inBatches(items, queryFor) {
-  const rows = [];
-  for (const batch of batchesOf(items)) rows.push(await queryFor(batch).execute());
-  return rows.flat();
-}
-
-/** The people whose `column` holds one of `values`. */
-export const findPeople = (executor, column, values) =>
-  inBatches(values, (batch) => executor.selectFrom("users").selectAll().where(column, "in", batch));
-
-/** Each `{operatorId, supervisorId}` with an unresolved complaint, where `column` is in `ids`. */
-export const findUnresolvedPairs = (executor, column, ids) =>
-  inBatches(ids, (batch) =>
-    executor
-      .selectFrom("complaints")
-      .select(["operatorId", "supervisorId"])
-      .distinct()
-      .where(column, "in", batch)
-      .where("resolvedAt", "is", null),
-  );
-
-export const insertSites = (tx, sites) =>
-  inBatches(sites, (batch) => tx.insertInto("sites").values(batch));
+const toRow = (person) => Object.fromEntries(COLUMNS.map((column) => [column, person[column]]));
 
 /** Inserts new people and updates the others, whose passwords stay. */
 export const savePeople = (tx, people) =>
   inBatches(people, (batch) =>
     tx
       .insertInto("users")
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict
-          .column("id")
-          .doUpdateSet((eb) =>
-            Object.fromEntries(CHANGEABLE.map((column) => [column, eb.ref(`excluded.${column}`)])),
-          ),
-      ),
+      .values(batch.map(toRow))
+      .onConflict((conflict) => conflict.column("id").doUpdateSet(fromExcluded(CHANGEABLE))),
   );
-
-export const savePasswordHash = (tx, userId, passwordHash) =>
-  tx.updateTable("users").set({ passwordHash }).where("id", "=", userId).execute();
-
-export const listUsers = async (executor) =>
-  (await selectAccounts(executor).orderBy("codeKey").execute()).map(toUser);

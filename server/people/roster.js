@@ -1,9 +1,11 @@
 import { ROLE } from "#rules";
-import { foldedKey, matchKey } from "../matchKeys.js";
+import { chooseAccount } from "../auth/accounts.js";
 import { newId } from "../db/ids.js";
-import { serverTimeZone } from "../time.js";
-import { CHANGEABLE } from "./queries.js";
-import { newSite, siteKey } from "./sites.js";
+import { foldedKey, matchKey } from "../matchKeys.js";
+import { listSites, newSite, siteKey, usualTimeZone } from "../sites/sites.js";
+import { readPeople } from "./queries.js";
+
+export const unknownPerson = (code) => `Nobody has the employee ID "${code}"`;
 
 /** Why `person` cannot take operators and complaints; null when they can. */
 export function unfitToSupervise(person) {
@@ -12,48 +14,76 @@ export function unfitToSupervise(person) {
   return person.active ? null : "is disabled";
 }
 
-/** A working copy of some people and all sites, which remembers what it was given. */
+export const keysOf = (code) => ({
+  employeeCode: code.trim(),
+  codeKey: matchKey(code),
+  foldedKey: foldedKey(code),
+});
+
+/** Returns a function that gives the `items` with a key, as `keyOf` makes it. */
+export function indexBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return (key) => groups.get(key) ?? [];
+}
+
+/** A working copy of all people and sites, which remembers how they are stored. */
 export class Roster {
-  #stored = new Map();
-  #people = new Map();
+  #stored;
+  #byId;
+  #byKey;
+  #storedAlike;
   #sites;
-  #defaultZone;
+  #newZone;
+  sitesById;
   newSites = [];
 
-  constructor(sites) {
-    this.#sites = new Map(sites.map((site) => [site.nameKey, site]));
+  /** Without a database there is nobody yet. */
+  static async read(executor) {
+    if (!executor) return new Roster([], []);
+    return new Roster(await readPeople(executor), await listSites(executor));
   }
 
-  include(rows) {
-    for (const row of rows.filter(({ codeKey }) => !this.#people.has(codeKey))) {
-      this.#stored.set(row.codeKey, row);
-      this.#people.set(row.codeKey, { ...row });
-    }
+  constructor(rows, sites) {
+    this.#stored = new Map(rows.map((row) => [row.id, row]));
+    this.#byId = new Map(rows.map((row) => [row.id, { ...row }]));
+    this.#byKey = new Map(this.people.map((person) => [person.codeKey, person]));
+    this.#storedAlike = indexBy(this.people, (person) => person.foldedKey);
+    this.#sites = new Map(sites.map((site) => [siteKey(site.name), site]));
+    this.sitesById = new Map(sites.map((site) => [site.id, site]));
+    this.#newZone = usualTimeZone(sites);
   }
 
   get people() {
-    return [...this.#people.values()];
+    return [...this.#byId.values()];
   }
 
-  find(employeeCode) {
-    return this.#people.get(matchKey(employeeCode));
+  withId(id) {
+    return this.#byId.get(id);
+  }
+
+  findExactly(employeeCode) {
+    return this.#byKey.get(matchKey(employeeCode));
+  }
+
+  /** Finds someone as signing in does, whichever script's digits are typed. */
+  find(code) {
+    return this.findExactly(code) ?? chooseAccount(this.#storedAlike(foldedKey(code)), code);
   }
 
   /** The person as the database holds them; undefined for a newcomer. */
   stored(person) {
-    return this.#stored.get(person.codeKey);
+    return this.#stored.get(person.id);
   }
 
   add(employeeCode) {
-    const person = {
-      id: newId(),
-      employeeCode: employeeCode.trim(),
-      codeKey: matchKey(employeeCode),
-      foldedKey: foldedKey(employeeCode),
-      supervisorId: null,
-      active: 1,
-    };
-    this.#people.set(person.codeKey, person);
+    const person = { id: newId(), ...keysOf(employeeCode), supervisorId: null, active: 1 };
+    this.#byId.set(person.id, person);
+    this.#byKey.set(person.codeKey, person);
     return person;
   }
 
@@ -61,16 +91,17 @@ export class Roster {
   site(name) {
     const key = siteKey(name);
     if (!this.#sites.has(key)) {
-      this.#defaultZone ??= serverTimeZone();
-      this.#sites.set(key, newSite(name, this.#defaultZone));
-      this.newSites.push(this.#sites.get(key));
+      const site = newSite(name, this.#newZone);
+      this.#sites.set(key, site);
+      this.sitesById.set(site.id, site);
+      this.newSites.push(site);
     }
     return this.#sites.get(key);
   }
 
-  /** Whether one of `columns` differs from what is stored. Never so for a newcomer. */
-  changed(person, columns = CHANGEABLE) {
+  /** Whether `column` differs from what is stored. Never so for a newcomer. */
+  changed(person, column) {
     const stored = this.stored(person);
-    return stored !== undefined && columns.some((column) => person[column] !== stored[column]);
+    return stored !== undefined && person[column] !== stored[column];
   }
 }

@@ -1,50 +1,54 @@
 // Reads and writes stretches and spells of employment, for many people at once. A spell is
 // `{from, to}`, and runs to ALWAYS.to until the person leaves.
+import { among } from "../db/among.js";
 import { inBatches } from "../db/batches.js";
+import { prepare } from "../db/executor.js";
 import { POSTING_FIELDS } from "./stretches.js";
 
-async function readByPerson(userIds, queryFor, toItem) {
+const stretchRows = prepare((db, $) =>
+  db
+    .selectFrom("postings")
+    .select(["userId", "from", "to", "sets", "isOperator", ...POSTING_FIELDS])
+    .where(among(db, "userId", $.ids))
+    .where("to", ">=", $.since)
+    .orderBy("to"),
+);
+const deleteStretches = prepare((db, $) =>
+  db
+    .deleteFrom("postings")
+    .where(among(db, "userId", $.ids))
+    .where("to", ">=", $.since),
+);
+const spellRows = prepare((db, $) =>
+  db
+    .selectFrom("spells")
+    .select(["userId", "from", "to"])
+    .where(among(db, "userId", $.ids))
+    .orderBy("to"),
+);
+const deleteSpells = prepare((db, $) => db.deleteFrom("spells").where(among(db, "userId", $.ids)));
+
+function groupByPerson(userIds, rows) {
   const byPerson = new Map(userIds.map((id) => [id, []]));
-  for (const { userId, ...row } of await inBatches(userIds, queryFor)) {
-    byPerson.get(userId).push(toItem(row));
-  }
+  for (const { userId, ...item } of rows) byPerson.get(userId).push(item);
   return byPerson;
 }
 
 /** Each person's stretches that end on `since` or later, in order. */
-export const readStretches = (executor, userIds, since) =>
-  readByPerson(
-    userIds,
-    (batch) =>
-      executor
-        .selectFrom("postings")
-        .select(["userId", "from", "to", "sets", "isOperator", ...POSTING_FIELDS])
-        .where("userId", "in", batch)
-        .where("to", ">=", since)
-        .orderBy("userId")
-        .orderBy("to"),
-    (row) => ({ ...row, sets: row.sets ? row.sets.split(",") : [] }),
-  );
+export async function readStretches(executor, userIds, since) {
+  const rows = await stretchRows(executor, { ids: JSON.stringify(userIds), since });
+  for (const row of rows) row.sets = row.sets.split(",").filter(Boolean);
+  return groupByPerson(userIds, rows);
+}
 
-export const readSpells = (executor, userIds) =>
-  readByPerson(
-    userIds,
-    (batch) =>
-      executor
-        .selectFrom("spells")
-        .select(["userId", "from", "to"])
-        .where("userId", "in", batch)
-        .orderBy("to"),
-    (row) => row,
-  );
+export const readSpells = async (executor, userIds) =>
+  groupByPerson(userIds, await spellRows(executor, { ids: JSON.stringify(userIds) }));
 
-const idsOf = (people) => people.map(({ id }) => id);
+const idsOf = (people) => JSON.stringify(people.map(({ id }) => id));
 
 /** Replaces what `readStretches` gave for `since` with each person's `stretches`. */
 export async function saveStretches(tx, people, since) {
-  await inBatches(idsOf(people), (batch) =>
-    tx.deleteFrom("postings").where("userId", "in", batch).where("to", ">=", since),
-  );
+  await deleteStretches(tx, { ids: idsOf(people), since });
   const rows = people.flatMap(({ id, stretches }) =>
     stretches.map((stretch) => ({ ...stretch, userId: id, sets: stretch.sets.join() })),
   );
@@ -52,7 +56,7 @@ export async function saveStretches(tx, people, since) {
 }
 
 export async function saveSpells(tx, people) {
-  await inBatches(idsOf(people), (batch) => tx.deleteFrom("spells").where("userId", "in", batch));
+  await deleteSpells(tx, { ids: idsOf(people) });
   const rows = people.flatMap(({ id, spells }) =>
     spells.map((spell) => ({ ...spell, userId: id })),
   );

@@ -89,8 +89,6 @@ export async function addPerson(db, details = {}) {
     foldedKey: foldedKey(employeeCode),
     name: `Test ${role ?? "person"} ${employeeCode}`,
     role,
-    department,
-    siteId: posting.siteId,
     supervisorId: supervisor?.id ?? null,
     passwordHash,
     createdOn: LONG_AGO,

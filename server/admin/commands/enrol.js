@@ -1,30 +1,31 @@
 // The commands that give out passwords. Their standard output holds nothing else.
+import { isUtf8 } from "node:buffer";
 import { PlainError } from "../../errors.js";
+import { rehearseChanges, requireAccount, saveChanges } from "../../people/changes.js";
 import {
   checkNewPassword,
   makeCredential,
   makeCredentials,
-  requireAccount,
   resetPassword,
-  saveChanges,
-} from "../../people/changes.js";
-import { planChanges } from "../../people/plan.js";
+} from "../../people/credentials.js";
+import { dateProblem } from "../../people/details.js";
+import { planChanges, RefusedRows } from "../../people/plan.js";
+import { readBytes } from "../bytes.js";
 import { csvHeader, csvRows } from "../csv.js";
 import { beforeCreating, withDatabase } from "../database.js";
-import { counted, note, print, progress } from "../output.js";
-import { describeHandOver, describePerson, warnAbout } from "../planReport.js";
-import { readStaffFile } from "../staffFile.js";
-import { readText } from "../text.js";
+import { note, print, progress } from "../output.js";
+import { describePerson, warnAbout } from "../planReport.js";
+import { readStaffList } from "../staffList/read.js";
+import { describeHeader, describeImport } from "../staffList/report.js";
 
 const PASSWORD_BYTES_MAX = 4096;
 
 async function readPassword() {
   if (process.stdin.isTTY) note("Type the password, which will show, then Enter and Ctrl-D:");
-  const text = await readText(process.stdin, PASSWORD_BYTES_MAX, {
-    tooLarge: "The password on standard input is far too long",
-    notUtf8: "The password on standard input is not UTF-8 text",
-  });
-  const password = text.replace(/\r?\n$/, "");
+  const tooLong = "The password on standard input is far too long";
+  const bytes = await readBytes(process.stdin, PASSWORD_BYTES_MAX, tooLong);
+  if (!isUtf8(bytes)) throw new PlainError("The password on standard input is not UTF-8 text");
+  const password = new TextDecoder().decode(bytes).replace(/\r?\n$/, "");
   checkNewPassword(password);
   return password;
 }
@@ -44,6 +45,12 @@ async function printThenSave(passwords, save) {
   });
 }
 
+const enrol = (command, requests, credentials, passwords) =>
+  withDatabase(
+    (db) => printThenSave(passwords, () => saveChanges(db, command, requests, credentials)),
+    { create: true },
+  );
+
 const alone = ({ password }, chosen) => (chosen === undefined ? `${password}\n` : null);
 const SHOWN_ONCE = " The password is shown only this once.";
 
@@ -55,10 +62,7 @@ export async function addUser({ code, supervisor, passwordStdin, ...details }) {
   const draft = await beforeCreating((executor) => planChanges(executor, requests));
   const credentials = await makeCredentials(draft, { chosen });
   const [credential] = credentials.values();
-  const plan = await withDatabase(
-    (db) => printThenSave(alone(credential, chosen), () => saveChanges(db, requests, credentials)),
-    { create: true },
-  );
+  const plan = await enrol("user add", requests, credentials, alone(credential, chosen));
   warnAbout(plan);
   note(`Added ${describePerson(plan.added[0])}.${passwordStdin ? "" : SHOWN_ONCE}`);
 }
@@ -74,23 +78,26 @@ export const resetUserPassword = (employeeCode, { passwordStdin }) =>
     note(`${describePerson(account)} has a new password and is signed out.${remarks}`);
   });
 
-function tally({ requested, added, updated }) {
-  const changed = new Set([...added, ...updated]);
-  const same = requested.filter((person) => !changed.has(person)).length;
-  const people = counted(requested.length, "person", "people");
-  return `${people}: ${added.length} new, ${requested.length - added.length - same} updated, ${same} unchanged.`;
+/** Meets every refusal that saving would, before any password is made. */
+async function draftImport(list, requests) {
+  const draft = await beforeCreating((executor) => planChanges(executor, requests)).catch(
+    (error) => {
+      if (error instanceof RefusedRows) note(describeHeader(list));
+      throw error;
+    },
+  );
+  return draft.handOver ? withDatabase((db) => rehearseChanges(db, requests)) : draft;
 }
 
-export async function importUsers(file, { dryRun }) {
-  // An empty supervisor cell asks for no change.
-  const requests = (await readStaffFile(file)).map((row) => ({
-    ...row,
-    supervisorCode: row.supervisorCode || undefined,
-  }));
-  const draft = await beforeCreating((executor) => planChanges(executor, requests));
+export async function importUsers(file, { dryRun, from }) {
+  const badDate = from !== undefined && dateProblem("--from")(from);
+  if (badDate) throw new PlainError(badDate);
+  const list = await readStaffList(file);
+  const requests = list.rows.map((row) => ({ ...row, from }));
+  const draft = await draftImport(list, requests);
   if (dryRun) {
     warnAbout(draft);
-    return print(`Dry run, so nothing was changed. Would import ${tally(draft)}\n`);
+    return print(`Dry run, so nothing was changed. Would import ${describeImport(list, draft)}\n`);
   }
 
   const onProgress = progress((done, total) => `Making passwords: ${done} of ${total}`);
@@ -101,10 +108,7 @@ export async function importUsers(file, { dryRun }) {
     credentials.get(codeKey).password,
   ]);
   const passwords = csvHeader(["employeeCode", "name", "password"]) + csvRows(rows);
-  const plan = await withDatabase(
-    (db) => printThenSave(passwords, () => saveChanges(db, requests, credentials)),
-    { create: true },
-  );
+  const plan = await enrol("user import", requests, credentials, passwords);
+  note(`Imported ${describeImport(list, plan)}`);
   warnAbout(plan);
-  note(`Imported ${tally(plan)}${describeHandOver(plan)}`);
 }

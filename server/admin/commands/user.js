@@ -1,58 +1,51 @@
 import { PlainError } from "../../errors.js";
 import { saveChanges } from "../../people/changes.js";
-import { NO_ROLE } from "../../people/details.js";
-import { listUsers } from "../../people/queries.js";
 import { withDatabase } from "../database.js";
-import { confirm, print, printTable } from "../output.js";
-import { describeHandOver, describePerson, warnAbout } from "../planReport.js";
+import { confirm } from "../output.js";
+import { describeChange, describeHandOver, describePerson, warnAbout } from "../planReport.js";
 
-const COLUMNS = {
-  CODE: "employeeCode",
-  NAME: "name",
-  ROLE: "role",
-  DEPARTMENT: "department",
-  SITE: "site",
-  SUPERVISOR: "supervisorCode",
-  STATUS: "status",
-};
+const POSTING_OPTIONS = ["site", "department", "shift", "grace", "weeklyOff"];
 
-async function change(request, { done, needless }) {
-  const plan = await withDatabase((db) => saveChanges(db, [{ ...request, mustExist: true }]));
+async function change(command, request, { done, needless }) {
+  const requests = [{ ...request, mustExist: true }];
+  const plan = await withDatabase((db) => saveChanges(db, command, requests));
   const [person] = plan.requested;
-  const outcome = plan.updated.includes(person) ? done : needless;
+  const changes = plan.changes.filter((one) => one.person === person);
   warnAbout(plan);
-  confirm(`${describePerson(person)} ${outcome}.${describeHandOver(plan)}`);
+  confirm(
+    `${describePerson(person)} ${changes.length > 0 ? done : needless}.${describeHandOver(plan)}`,
+  );
+  for (const one of changes) if (one.field !== "active") confirm(`  ${describeChange(one)}`);
 }
 
 export function updateUser(employeeCode, options) {
   if (Object.keys(options).length === 0) {
     throw new PlainError("Say what to change. See: oag user update --help");
   }
+  if ("from" in options && !POSTING_OPTIONS.some((option) => option in options)) {
+    throw new PlainError(
+      "--from goes with --site, --department, --shift, --grace or --weekly-off. " +
+        "The other details change at once.",
+    );
+  }
   const { supervisor, successor, ...details } = options;
   return change(
+    "user update",
     { employeeCode, ...details, supervisorCode: supervisor, successorCode: successor },
     { done: "is updated", needless: "keeps the same details" },
   );
 }
 
-export const disableUser = (employeeCode, { successor }) =>
+export const disableUser = (employeeCode, { successor, lastDay }) =>
   change(
-    { employeeCode, active: false, successorCode: successor },
+    "user disable",
+    { employeeCode, active: false, lastDay, successorCode: successor },
     { done: "is disabled", needless: "was already disabled" },
   );
 
 export const enableUser = (employeeCode) =>
-  change({ employeeCode, active: true }, { done: "is enabled", needless: "was already enabled" });
-
-export async function printUsers({ json }) {
-  const users = await withDatabase((db) => listUsers(db.read));
-  if (json) return print(`${JSON.stringify(users, null, 2)}\n`);
-  const codeById = new Map(users.map((user) => [user.id, user.employeeCode]));
-  const rows = users.map((user) => ({
-    ...user,
-    role: user.role ?? NO_ROLE,
-    supervisorCode: codeById.get(user.supervisorId),
-    status: user.active ? "active" : "disabled",
-  }));
-  return printTable(COLUMNS, rows);
-}
+  change(
+    "user enable",
+    { employeeCode, active: true },
+    { done: "is enabled", needless: "was already enabled" },
+  );

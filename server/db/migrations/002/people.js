@@ -1,9 +1,10 @@
 import { sql } from "kysely";
 import { foldedKey } from "../../../matchKeys.js";
+import { inBatches } from "../../batches.js";
 import { runAll } from "../runAll.js";
 
-const FIRST = "'0001-01-01'";
-const LAST = "'9999-12-31'";
+const FIRST = "0001-01-01";
+const LAST = "9999-12-31";
 
 const createTables = (clustered) => [
   `ALTER TABLE sites ADD COLUMN lat double precision`,
@@ -50,42 +51,68 @@ const createTables = (clustered) => [
 
 const recorded = (end) => `(SELECT ${end}(date) FROM "attendanceDays" WHERE "userId" = users.id)`;
 
-const insertPostings = ({ from, to, sets = "", isOperator, where }) =>
-  `INSERT INTO postings ("userId", "from", "to", sets, "isOperator", "siteId", department, grace)
-    SELECT id, ${from}, ${to}, '${sets}', ${isOperator}, "siteId", department, 10
-    FROM users WHERE ${where}`;
-
-const IS_OPERATOR = `coalesce(role, '') = 'operator'`;
-// Someone with recorded days who has another role now was an operator until the last of them.
-const WAS_OPERATOR = `NOT ${IS_OPERATOR} AND ${recorded("max")} IS NOT NULL`;
-
-const fillTables = (dayAfter) => [
+const FILL_SPELLS = [
   `UPDATE users SET "createdOn" = ${recorded("min")}
     WHERE ${recorded("min")} < "createdOn" OR (active = 0 AND ${recorded("min")} IS NOT NULL)`,
-  `INSERT INTO spells SELECT id, "createdOn", ${LAST} FROM users WHERE active = 1`,
+  `INSERT INTO spells SELECT id, "createdOn", '${LAST}' FROM users WHERE active = 1`,
   `INSERT INTO spells SELECT id, "createdOn", ${recorded("max")} FROM users
     WHERE active = 0 AND ${recorded("max")} IS NOT NULL`,
-  insertPostings({
-    from: FIRST,
-    to: LAST,
-    isOperator: `CASE WHEN ${IS_OPERATOR} THEN 1 ELSE 0 END`,
-    where: `NOT (${WAS_OPERATOR})`,
-  }),
-  insertPostings({ from: FIRST, to: recorded("max"), isOperator: 1, where: WAS_OPERATOR }),
-  insertPostings({
-    from: dayAfter(recorded("max")),
-    to: LAST,
-    sets: "isOperator",
-    isOperator: 0,
-    where: WAS_OPERATOR,
-  }),
 ];
+
+const shiftDay = (day, count) =>
+  new Date(Date.parse(day) + count * 86_400_000).toISOString().slice(0, 10);
+
+// The last day of each run of recorded days at one site.
+const LAST_DAYS_AT_SITES = sql`SELECT "userId", date, "siteId" FROM (
+    SELECT "userId", date, "siteId",
+      lead("siteId") OVER (PARTITION BY "userId" ORDER BY date) AS "nextSiteId"
+    FROM "attendanceDays"
+  ) AS days WHERE "nextSiteId" IS NULL OR "nextSiteId" <> "siteId" ORDER BY date`;
+
+/** Recorded days stay at their sites, and count as an operator's whatever the role is now. */
+function postingsOf({ id, role, siteId, department }, runs) {
+  const postings = [];
+  for (const { date, ...held } of [
+    ...runs,
+    { date: LAST, siteId, isOperator: Number(role === "operator") },
+  ]) {
+    const previous = postings.at(-1);
+    const sets = Object.keys(held).filter((field) => previous && previous[field] !== held[field]);
+    if (previous && sets.length === 0) {
+      previous.to = date;
+    } else {
+      const from = previous ? shiftDay(previous.to, 1) : FIRST;
+      postings.push({
+        userId: id,
+        from,
+        to: date,
+        sets: sets.join(),
+        ...held,
+        department,
+        grace: 10,
+      });
+    }
+  }
+  return postings;
+}
+
+async function fillPostings(tx) {
+  const users = await tx
+    .selectFrom("users")
+    .select(["id", "role", "siteId", "department"])
+    .execute();
+  const runs = new Map(users.map(({ id }) => [id, []]));
+  for (const { userId, date, siteId } of (await LAST_DAYS_AT_SITES.execute(tx)).rows) {
+    runs.get(userId).push({ date, siteId, isOperator: 1 });
+  }
+  const postings = users.flatMap((user) => postingsOf(user, runs.get(user.id)));
+  await inBatches(postings, (batch) => tx.insertInto("postings").values(batch));
+}
 
 /** A site that closes before noon is still in yesterday's workday until then. */
 function workdayNow({ timeZone, closingTime }) {
   const [date, time] = new Date().toLocaleString("sv", { timeZone }).split(" ");
-  if (closingTime >= "12:00" || time >= closingTime) return date;
-  return new Date(Date.parse(date) - 1).toISOString().slice(0, 10);
+  return closingTime < "12:00" && time < closingTime ? shiftDay(date, -1) : date;
 }
 
 async function fillUsers(tx) {
@@ -103,10 +130,11 @@ async function fillUsers(tx) {
 }
 
 export async function upgradePeople(tx, dialect) {
-  const onSqlite = dialect === "sqlite";
-  const dayAfter = (day) =>
-    onSqlite ? `date(${day}, '+1 day')` : `to_char(${day}::date + 1, 'YYYY-MM-DD')`;
-  await runAll(tx, createTables(onSqlite ? "WITHOUT ROWID" : ""));
+  await runAll(tx, createTables(dialect === "sqlite" ? "WITHOUT ROWID" : ""));
   await fillUsers(tx);
-  await runAll(tx, fillTables(dayAfter));
+  await fillPostings(tx);
+  await runAll(tx, FILL_SPELLS);
+  // PostgreSQL will not alter a table whose deferred checks are still waiting.
+  if (dialect === "postgres") await runAll(tx, ["SET CONSTRAINTS ALL IMMEDIATE"]);
+  await runAll(tx, [`ALTER TABLE users DROP "siteId"`, `ALTER TABLE users DROP department`]);
 }
