@@ -3,6 +3,7 @@ import { approvalRoutes } from "../approvals/routes.js";
 import { attendanceRoutes } from "../attendance/routes.js";
 import { signInRoutes } from "../signIn/routes.js";
 import { complaintRoutes } from "../complaints/routes.js";
+import { peopleRoutes } from "../people/routes.js";
 import { submissionRoutes } from "../submissions/routes.js";
 import { addHealthRoute } from "./health.js";
 import { inboxRoutes } from "./inbox.js";
@@ -15,6 +16,7 @@ export async function api(app, { db }) {
   addHealthRoute(app, db);
   for (const routes of [
     signInRoutes,
+    peopleRoutes,
     submissionRoutes,
     attendanceRoutes,
     approvalRoutes,

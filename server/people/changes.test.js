@@ -2,54 +2,17 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { ERROR, newPasswordProblem } from "#rules";
-import { findAccount } from "../auth/accounts.js";
 import { PlainError } from "../errors.js";
 import { accepted, refused, times } from "../testing/client.js";
 import { describeOnEachDatabase } from "../testing/databases.js";
-import { freezeClock, rowsOf, startServer } from "../testing/server.js";
-import {
-  addPerson,
-  makeCredential,
-  makeCredentials,
-  resetPassword,
-  saveChanges,
-} from "./changes.js";
+import { rowsOf } from "../testing/server.js";
+import { rehearseChanges, saveChanges } from "./changes.js";
+import { makeCredential, makeCredentials, resetPassword } from "./credentials.js";
 import { planChanges } from "./plan.js";
 import { randomPassword } from "./randomPassword.js";
-import { listSites, setSite } from "./sites.js";
+import { addPerson, asList, DETAILS, importList, startPlant } from "./testing/plant.js";
 
-const DETAILS = { name: "Test Operator", role: "operator", department: "Crane", site: "Plant" };
 const RESOLVE = { status: "RESOLVED", remark: "Paid" };
-
-const asList = (...rows) => rows.map((row, index) => ({ ...DETAILS, ...row, line: index + 2 }));
-
-async function importList(db, requests) {
-  return saveChanges(db, requests, await makeCredentials(await planChanges(db.read, requests)));
-}
-
-/** Supervisors S1 and S2, and the operator E1 under S1, at noon. */
-async function startPlant(t, backend) {
-  const setClock = freezeClock(t, "2026-03-02T12:00:00Z");
-  const api = await startServer(t, backend);
-  const { db } = api;
-  const s1 = await api.addPerson({ employeeCode: "S1", role: "supervisor" });
-  const s2 = await api.addPerson({ employeeCode: "S2", role: "supervisor" });
-  const e1 = await api.addPerson({ employeeCode: "E1", supervisor: s1 });
-  const everything = () =>
-    Promise.all(["users", "sites", "complaints", "sessions"].map((table) => rowsOf(db, table)));
-  return {
-    ...{ api, db, s1, s2, e1, setClock },
-    change: (employeeCode, changes) =>
-      saveChanges(db, [{ employeeCode, ...changes, mustExist: true }]),
-    account: (code) => findAccount(db.read, code),
-    listedFor: async (person) => (await accepted(api.list(person))).items.map(({ id }) => id),
-    async changesNothing(action, message) {
-      const before = await everything();
-      await assert.rejects(action, { constructor: PlainError, message });
-      assert.deepEqual(await everything(), before);
-    },
-  };
-}
 
 test("random passwords pass the rule, differ, and hold nothing to misread", () => {
   const passwords = Array.from({ length: 2000 }, randomPassword);
@@ -67,7 +30,9 @@ describeOnEachDatabase("people", (backend) => {
     const { id, password } = await addPerson(db, { ...DETAILS, ...typed, supervisorCode: "s1" });
     const { user } = await accepted(api.signIn({ employeeCode: "007" }, password));
     const stored = { employeeCode: "007", name: "Tést", supervisorId: s1.id, active: true };
-    assert.deepEqual(user, { id, ...DETAILS, ...stored });
+    const unset = { shift: null, weeklyOff: null, officerName: null };
+    const named = { supervisorName: s1.name, passwordIsTemporary: true };
+    assert.deepEqual(user, { id, ...DETAILS, ...stored, ...unset, ...named });
 
     const other = await addPerson(db, { ...DETAILS, employeeCode: "7", role: "none" });
     await refused(api.signIn({ employeeCode: "7" }, other.password), ERROR.NO_ROLE);
@@ -86,6 +51,14 @@ describeOnEachDatabase("people", (backend) => {
       [{ role: "" }, /Role is required/],
       [{ department: "a\0b" }, /Department has a character that cannot be saved/],
       [{ site: "" }, /Site is required/],
+      [{ shift: "8-5" }, /Shift "8-5" cannot be used.*such as 22:00-06:00/],
+      [{ shift: "08:00-08:59" }, /1 to 16 hours/],
+      [{ shift: "06:00-22:01" }, /1 to 16 hours/],
+      [{ grace: "-1" }, /Grace "-1" must be a whole number/],
+      [{ grace: "241" }, /from 0 to 240/],
+      [{ weeklyOff: "S" }, /Weekly off "S" must be days/],
+      [{ weeklyOff: "" }, /Weekly off "" must be days/],
+      [{ joined: "2026-02-30" }, /Joined "2026-02-30" must be a date/],
       [{ supervisorCode: "" }, /Supervisor is required/],
       [{ supervisorCode: "S\0" }, /Supervisor has a character that cannot be saved/],
       [{ supervisorCode: "S9" }, /Supervisor "S9" does not exist/],
@@ -111,7 +84,7 @@ describeOnEachDatabase("people", (backend) => {
     const [open, done] = await times(2, () => accepted(api.file(e1)));
     await accepted(api.setStatus(s1, done, RESOLVE));
 
-    assert.equal((await change("E1", { supervisorCode: "S2" })).complaintsMoved, 1);
+    assert.equal((await change("E1", { supervisorCode: "S2" })).complaints.moved, 1);
     assert.deepEqual([await listedFor(s1), await listedFor(s2)], [[done.id], [open.id]]);
     assert.equal((await accepted(api.me(e1))).supervisorId, s2.id);
   });
@@ -161,11 +134,14 @@ describeOnEachDatabase("people", (backend) => {
   }
 
   test("a promoted operator never inherits their own complaint", async (t) => {
-    const { api, e1, s2, change, changesNothing, listedFor } = await startPlant(t, backend);
+    const { api, db, e1, s2, change, changesNothing, listedFor } = await startPlant(t, backend);
     const own = await accepted(api.file(e1));
     await change("E1", { role: "supervisor" });
     await changesNothing(() => change("S1", { active: false }), /still has unresolved complaints/);
-    await changesNothing(() => change("S1", { active: false, successorCode: "E1" }), /their own/);
+    const ownSuccessor = { employeeCode: "S1", active: false, successorCode: "E1" };
+    const naming = new RegExp(String(own.reference));
+    await changesNothing(() => change("S1", ownSuccessor), naming);
+    await changesNothing(() => rehearseChanges(db, [ownSuccessor]), naming);
 
     await change("E1", { supervisorCode: "S2" });
     await change("S1", { active: false, successorCode: "E1" });
@@ -227,7 +203,7 @@ describeOnEachDatabase("people", (backend) => {
       ),
     );
     const { id } = await account("N1");
-    assert.equal(plan.complaintsMoved, 1);
+    assert.equal(plan.complaints.moved, 1);
     assert.equal((await accepted(api.list(e1))).items[0].supervisorId, id);
     assert.equal((await account("S1")).supervisorId, id);
   });
@@ -237,7 +213,7 @@ describeOnEachDatabase("people", (backend) => {
     await change("E1", { active: false });
     const [before, leftOut] = [await account("E1"), await account("S2")];
     await importList(db, asList({ employeeCode: "e1" }));
-    assert.deepEqual(await account("E1"), { ...before, name: DETAILS.name, department: "Crane" });
+    assert.deepEqual(await account("E1"), { ...before, name: DETAILS.name });
     assert.deepEqual(await account("S2"), leftOut);
   });
 
@@ -250,7 +226,12 @@ describeOnEachDatabase("people", (backend) => {
     });
     const credential = await makeCredential();
     const { added } = await planChanges(db.read, list);
-    await saveChanges(db, list, new Map(added.map(({ codeKey }) => [codeKey, credential])));
+    await saveChanges(
+      db,
+      "user import",
+      list,
+      new Map(added.map(({ codeKey }) => [codeKey, credential])),
+    );
     const { id } = await account("Z");
     const team = (await rowsOf(db, "users")).filter((user) => user.supervisorId === id);
     assert.equal(team.length, 2100);
@@ -261,7 +242,7 @@ describeOnEachDatabase("people", (backend) => {
     const list = asList({ employeeCode: "N1" }, { employeeCode: "N2" });
     const credentials = await makeCredentials(await planChanges(db.read, list));
     await addPerson(db, { ...DETAILS, employeeCode: "N1" });
-    await changesNothing(() => saveChanges(db, list, credentials), /meanwhile/);
+    await changesNothing(() => saveChanges(db, "user import", list, credentials), /meanwhile/);
   });
 
   test("after any changes, people and open complaints have a serving supervisor", async (t) => {
@@ -288,26 +269,5 @@ describeOnEachDatabase("people", (backend) => {
       }
     }
     assert.ok(saved > 30, `only ${saved} changes were allowed`);
-  });
-
-  test("setting a site changes only what is given, and refuses bad hours", async (t) => {
-    const { db, changesNothing } = await startPlant(t, backend);
-    await setSite(db, { name: " Night Yard ", timeZone: "Asia/Kolkata" });
-    await setSite(db, { name: "NIGHT\u00A0 yard", closingTime: "07:00" });
-    assert.deepEqual(
-      (await listSites(db.read)).map((site) => [site.name, site.timeZone, site.closingTime]),
-      [
-        ["Night Yard", "Asia/Kolkata", "07:00"],
-        ["Plant", "UTC", "23:59"],
-      ],
-    );
-    for (const [bad, message] of [
-      [{ name: " " }, /Site is required/],
-      [{ timeZone: "Mars/Base" }, /"Mars\/Base" is unknown/],
-      [{ timeZone: "" }, /is unknown/],
-      [{ closingTime: "24:00" }, /must be HH:MM/],
-    ]) {
-      await changesNothing(() => setSite(db, { name: "Plant", ...bad }), message);
-    }
   });
 });

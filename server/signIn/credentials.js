@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { ERROR, message } from "#rules";
 import { ApiError, invalidInput } from "../errors.js";
+import { readUser } from "../people/users.js";
 import { defineSubmission } from "../submissions/receipts.js";
-import { findAccount, savePasswordHash, toUser } from "../auth/accounts.js";
+import { findAccount, savePasswordHash } from "../auth/accounts.js";
 import { hashPassword, verifyPassword } from "../auth/passwords.js";
 import { endSession, endSessions, startSession } from "../auth/sessions.js";
 import { clearThrottle, codeSubject, countFailure, refuseIfThrottled } from "../auth/throttle.js";
@@ -38,7 +39,8 @@ export async function signIn(db, { employeeCode, password }, address) {
     if (!account) return null;
     if (!account.active) throw new ApiError(ERROR.ACCOUNT_DISABLED);
     if (!account.role) throw new ApiError(ERROR.NO_ROLE);
-    return { token: await startSession(tx, account.id), role: account.role, user: toUser(account) };
+    const user = await readUser(tx, account);
+    return { token: await startSession(tx, account.id), role: account.role, user };
   });
   if (!session) throw new ApiError(ERROR.INVALID_CREDENTIALS);
   return session;

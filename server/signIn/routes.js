@@ -10,24 +10,11 @@ import {
 } from "#rules";
 import { checkedBy, noContent, refusals, trimmedText } from "../schemas.js";
 import { keyHeaders, keyOf } from "../submissions/routes.js";
-import { toUser } from "../auth/accounts.js";
+import { user } from "../people/routes.js";
 import { changePassword, signIn, signOut } from "./credentials.js";
 import { ANYONE } from "../auth/guard.js";
 
 const role = z.enum(Object.values(ROLE));
-
-const user = z
-  .object({
-    id: z.string(),
-    employeeCode: z.string(),
-    name: z.string(),
-    role: role.nullable(),
-    department: z.string(),
-    site: z.string(),
-    supervisorId: z.string().nullable(),
-    active: z.boolean(),
-  })
-  .meta({ id: "User" });
 
 export async function signInRoutes(app, { db }) {
   app.post("/auth/login", {
@@ -80,10 +67,5 @@ export async function signInRoutes(app, { db }) {
       });
       reply.code(204);
     },
-  });
-
-  app.get("/me", {
-    schema: { summary: "Read the signed-in person", response: { 200: user } },
-    handler: async (request) => toUser(request.caller),
   });
 }

@@ -4,6 +4,16 @@ import { describeChange, describeHandOver, describePerson, someCodes } from "../
 import { quoteHeader } from "./columns.js";
 
 const NEWCOMERS_SHOWN = 5;
+const NEWCOMER_FIELDS = [
+  "role",
+  "department",
+  "site",
+  "supervisorCode",
+  "shift",
+  "grace",
+  "weeklyOff",
+  "joined",
+];
 
 const ORDER_WORDS = { dayFirst: "day first", monthFirst: "month first" };
 
@@ -49,9 +59,10 @@ function describeReading(list) {
   ];
 }
 
-function describeNewcomer({ details: { employeeCode, name, active: _, ...details } }) {
-  const given = Object.entries(details).filter(([, value]) => value !== null);
-  return `${describePerson({ employeeCode, name })}: ${given.map((pair) => pair.join(" ")).join("; ")}`;
+function describeNewcomer(person) {
+  const given = NEWCOMER_FIELDS.filter((field) => person.details[field] !== null);
+  const details = given.map((field) => `${field}: ${person.details[field]}`);
+  return `${describePerson(person)} ${details.join("; ")}`;
 }
 
 function tally({ requested, added, updated, pastLeavers }) {
