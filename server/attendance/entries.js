@@ -1,8 +1,9 @@
 // Gathers the facts from which `countDay` makes a DayEntry.
-import { countDay, DAY_STATE, daysIn } from "#rules";
+import { countDay, DAY_STATE, daysIn, monthOf } from "#rules";
 import { liveCorrections } from "../corrections/records.js";
 import { readTimelines } from "../postings/timeline.js";
 import { readHolidays } from "../sites/holidays.js";
+import { lockedMonthsIn } from "../sites/lockedMonths.js";
 import { offsetsAround } from "../time.js";
 import { addRecords, readPeople } from "./currentDay.js";
 import { dayOn, rangeAround } from "./days.js";
@@ -12,8 +13,13 @@ import { readRecords } from "./records.js";
 export async function readFacts(executor, people, range, now) {
   const corrections = await liveCorrections(executor, { userIds: [...people.keys()], ...range });
   const holidayOn = await readHolidays(executor, range);
+  const lockedMonths = await lockedMonthsIn(executor, range);
   return (person, date) => {
-    const { posting, timeZone, state, checkIn, checkOut } = dayOn(person, date, now);
+    const day = dayOn(person, date, now);
+    const { posting, timeZone, checkIn, checkOut } = day;
+    const locked = lockedMonths.includes(monthOf(date));
+    // A locked month's counts stand, even if new hours or a clock put back would reopen its days.
+    const state = locked ? DAY_STATE.CLOSED : day.state;
     return {
       date,
       site: posting.site.name,
@@ -28,6 +34,7 @@ export async function readFacts(executor, people, range, now) {
       accountMadeOn: person.timeline.createdOn,
       today: person.today,
       now,
+      locked,
       state,
       closed: state === DAY_STATE.CLOSED,
       checkIn,
@@ -55,7 +62,7 @@ async function mapDays(executor, userIds, range, now, toItem) {
   return new Map([...people].map(([userId, person]) => [userId, itemsOf(person)]));
 }
 
-/** By id, the facts of each date of the range, which also hold the day's `state`. */
+/** By id, the facts of each date of the range, which also hold the day's `state` and `locked`. */
 export const factsOfDays = (executor, userIds, range, now) =>
   mapDays(executor, userIds, range, now, (facts) => facts);
 

@@ -2,7 +2,6 @@
 import { countDay, daysIn, monthOf, rangeOfMonth, termsOf, totalsOf } from "#rules";
 import { correctionsOn } from "../corrections/records.js";
 import { findKeptPhotos } from "../photos/store.js";
-import { isMonthLocked } from "../sites/lockedMonths.js";
 import { remembered } from "../time.js";
 import { requireSubject, toPerson } from "./access.js";
 import { readPeopleFor, readRange } from "./entries.js";
@@ -29,13 +28,14 @@ export async function readMonth(executor, caller, { userId, month: asked }) {
   const month = asked ?? monthOf(person.today);
   const { range, dates } = calendarOf(month);
   const factsOn = await readRange(executor, people, range, now);
-  const days = dates.map((date) => countDay(factsOn(person, date)));
+  const facts = dates.map((date) => factsOn(person, date));
+  const days = facts.map(countDay);
   const { department, site } = person.timeline.postingOn(person.today);
   return {
     user: toPerson(account, { department, site: site.name }),
     month,
     today: person.today,
-    locked: await isMonthLocked(executor, month),
+    locked: facts[0].locked,
     days,
     totals: totalsOf(days),
   };
@@ -67,6 +67,6 @@ export async function readDay(executor, caller, { userId, date }) {
     checkOut: toPunch(facts.checkOut, facts),
     earlierPhoto: await findEarlierPhoto(executor, account.id, date),
     corrections: await correctionsOn(executor, account.id, date),
-    locked: await isMonthLocked(executor, monthOf(date)),
+    locked: facts.locked,
   };
 }

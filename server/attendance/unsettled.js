@@ -1,7 +1,6 @@
 // Days that closed without a check-out, and that no correction has put right.
-import { countDay, MARK, monthOf } from "#rules";
+import { countDay, MARK } from "#rules";
 import { batchesOf } from "../db/batches.js";
-import { lockedMonthsIn } from "../sites/lockedMonths.js";
 import { addRecords } from "./currentDay.js";
 import { readFacts, readPeopleFor } from "./entries.js";
 import { closedAtOf, findUnfinishedIds, readUnfinished } from "./records.js";
@@ -18,11 +17,11 @@ export async function readUnsettled(executor, people, range, now) {
     closed.filter(({ userId, date }) => !people.get(userId).records.has(date)),
   );
   const factsOn = await readFacts(executor, people, range, now);
-  const locked = await lockedMonthsIn(executor, range);
-  return closed
-    .filter(({ date }) => !locked.includes(monthOf(date)))
-    .map(({ userId, date }) => ({ userId, day: countDay(factsOn(people.get(userId), date)) }))
-    .filter(({ day }) => day.mark === MARK.UNSETTLED);
+  return closed.flatMap(({ userId, date }) => {
+    const facts = factsOn(people.get(userId), date);
+    const day = countDay(facts);
+    return day.mark === MARK.UNSETTLED && !facts.locked ? { userId, day } : [];
+  });
 }
 
 /** The `{userId, date}` of everyone's unsettled days in the range, outside the locked months. */
