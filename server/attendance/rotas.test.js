@@ -26,7 +26,10 @@ function personOf({ place: [timeZone, firstDate], closingTime, shifts, move }) {
   ];
   function postingOn(date) {
     const count = daysBetween(firstDate, date);
-    return { site: sites[Number(move !== null && count >= 2)], shift: shifts.at(count % shifts.length) };
+    return {
+      site: sites[Number(move !== null && count >= 2)],
+      shift: shifts.at(count % shifts.length),
+    };
   }
   return { userId: "1", timeline: { postingOn }, records: new Map(), earlyClosings: [] };
 }
@@ -41,7 +44,8 @@ function forEveryVisit(seed, check) {
       const day = dayOn(person, currentDateAt(person, now), now);
       check(person, day, now);
       if (!punches) continue;
-      if (day.state === "NOT_STARTED") person.records.set(day.date, { ...day, checkIn: { at: now } });
+      if (day.state === "NOT_STARTED")
+        person.records.set(day.date, { ...day, checkIn: { at: now } });
       if (day.state === "IN_PROGRESS") person.records.get(day.date).checkOut = { at: now };
     }
   });
@@ -62,7 +66,8 @@ test("whoever has checked in can check out until their day closes", () =>
   forEveryVisit(2, ({ records, timeline }, day, now) => {
     for (const { date, checkOut, closesAt } of records.values()) {
       assert.ok(!(closesAt < scheduleOn(timeline, date).shift?.end + 2 * HOUR_MS));
-      if (!checkOut && now < closesAt) assert.deepEqual([day.date, day.state], [date, "IN_PROGRESS"]);
+      if (!checkOut && now < closesAt)
+        assert.deepEqual([day.date, day.state], [date, "IN_PROGRESS"]);
     }
   }));
 

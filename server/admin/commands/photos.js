@@ -36,6 +36,8 @@ export async function removePhotos({ before, code, dryRun }) {
     }
   });
   const spared = `Spared ${counted(totals.spared, "photo")} of days with a pending correction or an unresolved complaint.`;
-  confirm(`${dryRun ? "Would remove" : "Removed"} ${describePhotos(totals)} from before ${before}.`);
+  confirm(
+    `${dryRun ? "Would remove" : "Removed"} ${describePhotos(totals)} from before ${before}.`,
+  );
   if (totals.spared > 0) confirm(spared);
 }

@@ -21,7 +21,11 @@ export async function startWorkplace(t, backend, firstTime, { site, ...posting }
   const hours = { timeZone: "Asia/Kolkata", ...site };
   function iso(time) {
     const [day, clock] = time.split(" ");
-    const minute = instantAt(day.length > 2 ? day : january(day), clock.slice(0, 5), hours.timeZone);
+    const minute = instantAt(
+      day.length > 2 ? day : january(day),
+      clock.slice(0, 5),
+      hours.timeZone,
+    );
     return new Date(minute + Number(clock.slice(6)) * 1000).toISOString();
   }
   const setClock = freezeClock(t, iso(firstTime));
