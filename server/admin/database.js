@@ -2,9 +2,9 @@ import { MissingDatabase, openDatabase } from "../db/open.js";
 import { loadSettings } from "../settings.js";
 import { note } from "./output.js";
 
-/** Runs `work(db)` on the migrated database. Only with `create` may that be a new one. */
-export async function withDatabase(work, { create = false, settings = loadSettings() } = {}) {
-  const db = await openDatabase(settings, { create });
+/** Runs `work(db)` on the database. The other options are those of `openDatabase`. */
+export async function withDatabase(work, { settings = loadSettings(), ...options } = {}) {
+  const db = await openDatabase(settings, options);
   try {
     if (db.created) note(`Created a new database: ${db.location}`);
     return await work(db);

@@ -53,3 +53,6 @@ export function progress(describe) {
     note(describe(...state));
   };
 }
+
+export const percentProgress = (doing) =>
+  progress((done, total) => `${doing}: ${Math.floor((done / total) * 100)}%`);

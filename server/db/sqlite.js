@@ -8,7 +8,6 @@ import { executorOn, openConnection } from "./sqliteConnection.js";
 
 const CHECKPOINT_PAGES = 2000;
 const WAL_KEPT_BYTES = 64 * 1024 * 1024;
-const RESHAPE_CACHE_KIB = 64 * 1024;
 
 const DURABLE = [
   "journal_mode = WAL",
@@ -18,16 +17,18 @@ const DURABLE = [
   `wal_autocheckpoint = ${CHECKPOINT_PAGES}`,
   `journal_size_limit = ${WAL_KEPT_BYTES}`,
 ];
-const FOR_WRITES = [
-  ...DURABLE,
-  "foreign_keys = ON",
-  // Savepoints keep their undo pages here rather than in a file.
-  "temp_store = MEMORY",
-  // A removed photo would otherwise stay in the file's free pages, and in each backup of it.
-  "secure_delete = ON",
-];
+const FOR_WRITES = {
+  pragmas: [
+    ...DURABLE,
+    "foreign_keys = ON",
+    // Savepoints keep their undo pages here rather than in a file.
+    "temp_store = MEMORY",
+    // A removed photo would otherwise stay in the file's free pages, and in each backup of it.
+    "secure_delete = ON",
+  ],
+};
 // A table that others refer to can be rebuilt only while foreign keys are off.
-const FOR_RESHAPING = [...DURABLE, "foreign_keys = OFF", `cache_size = -${RESHAPE_CACHE_KIB}`];
+const FOR_RESHAPING = { pragmas: [...DURABLE, "foreign_keys = OFF"], cacheKib: 64 * 1024 };
 
 export const sqliteFile = (settings) => path.join(settings.dataDir, "oag.sqlite");
 
@@ -59,7 +60,7 @@ function identityOf(file) {
  * Opened by the first write, so that a database which is only looked at stays untouched.
  * `check` may refuse a transaction by throwing.
  */
-function createWriter(file, pragmas, check) {
+function createWriter(file, options, check) {
   let connection;
   return {
     executor: executorOn(() => connection),
@@ -72,7 +73,7 @@ function createWriter(file, pragmas, check) {
     tryBegin() {
       try {
         // SQLite's own waiting would stop the event loop; the write queue waits instead.
-        connection ??= openConnection(file, { timeout: 0, pragmas });
+        connection ??= openConnection(file, { ...options, timeout: 0 });
         connection.run("BEGIN IMMEDIATE");
         check?.();
         return true;

@@ -42,10 +42,10 @@ function prepareStatement(handle, sql) {
   return (parameters) => ({ rows: statement.all(parameters).map(toRow) });
 }
 
-export function openConnection(file, { timeout, pragmas }) {
+export function openConnection(file, { timeout, pragmas = [], cacheKib = CACHE_KIB }) {
   const handle = reportingOutage(() => new Database(file, { fileMustExist: true, timeout }));
   try {
-    for (const pragma of [`cache_size = -${CACHE_KIB}`, ...pragmas]) {
+    for (const pragma of [...pragmas, `cache_size = -${cacheKib}`]) {
       reportingOutage(() => handle.pragma(pragma));
     }
   } catch (error) {
