@@ -57,7 +57,7 @@ const KIND_BY_HEADING = new Map(
 
 /** A key of HEADINGS, or undefined. */
 export const kindOfHeading = (heading) =>
-  KIND_BY_HEADING.get(heading.toLowerCase().replace(/[^\p{L}\p{N}#]/gu, ""));
+  KIND_BY_HEADING.get(heading.toLowerCase().replace(/(?!#)[\s\p{P}\p{Cf}]/gu, ""));
 
 export const HEADER_SEARCH_ROWS = 50;
 
