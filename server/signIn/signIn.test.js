@@ -24,6 +24,11 @@ describeOnEachDatabase("Signing in", (backend) => {
       site: "Plant",
       supervisorId: supervisor.id,
       active: true,
+      shift: null,
+      weeklyOff: null,
+      supervisorName: supervisor.name,
+      officerName: null,
+      passwordIsTemporary: false,
     };
     assert.deepEqual(session, { token: session.token, role: "operator", user });
     assert.equal(Buffer.from(session.token, "base64url").length, 32);
