@@ -9,11 +9,13 @@ import { palette } from "./src/constants/palette";
 import RoleRouter from "./src/navigation/RoleRouter";
 import { trackConnection } from "./src/store/connection";
 import { trackLanguage } from "./src/store/language";
+import { trackOfflineShell } from "./src/store/offlineShell";
 import { signOut, trackSession } from "./src/store/session";
 
 export default function App() {
   useEffect(() => trackConnection(), []);
   useEffect(() => trackLanguage(), []);
+  useEffect(() => trackOfflineShell(), []);
   useEffect(() => trackSession(), []);
 
   return (

@@ -1,4 +1,4 @@
-// Draws the images in mobile/assets. Run `node scripts/draw-icons.js` after changing the mark.
+// Draws the images of the app. Run `node scripts/draw-icons.js` after changing the mark.
 import path from "node:path";
 import sharp from "sharp";
 import brand from "../mobile/plugins/brand.js";
@@ -21,11 +21,14 @@ const ground = (radius) =>
 
 const IMAGES = [
   // The App Store refuses an icon with an alpha channel.
-  { name: "icon.png", size: 1024, scale: 0.64, behind: ground(0), opaque: true },
+  { name: "assets/icon.png", size: 1024, scale: 0.64, behind: ground(0), opaque: true },
   // Android may crop an adaptive icon, and a splash image, to a circle of three fifths its width.
-  { name: "adaptive-icon.png", size: 1024, scale: 0.44 },
-  { name: "splash.png", size: 864, scale: 0.44 },
-  { name: "favicon.png", size: 96, scale: 0.78, behind: ground(22) },
+  { name: "assets/adaptive-icon.png", size: 1024, scale: 0.44 },
+  { name: "assets/splash.png", size: 864, scale: 0.44 },
+  { name: "assets/favicon.png", size: 96, scale: 0.78, behind: ground(22) },
+  // For a browser's home screen, which may crop them to a circle of four fifths their width.
+  { name: "public/icon-192.png", size: 192, scale: 0.6, behind: ground(0), opaque: true },
+  { name: "public/icon-512.png", size: 512, scale: 0.6, behind: ground(0), opaque: true },
 ];
 
 for (const { name, size, scale, behind = "", opaque = false } of IMAGES) {
@@ -34,5 +37,5 @@ for (const { name, size, scale, behind = "", opaque = false } of IMAGES) {
   const image = sharp(Buffer.from(svg));
   await (opaque ? image.removeAlpha() : image)
     .png({ palette: true, effort: 10 })
-    .toFile(path.join(MOBILE, "assets", name));
+    .toFile(path.join(MOBILE, name));
 }

@@ -10,6 +10,7 @@ const SOURCES = [
   "package.json",
   "package-lock.json",
   "rules",
+  "scripts/lib/webFinish.js",
   "mobile/package.json",
   "mobile/index.js",
   "mobile/App.js",
@@ -52,6 +53,8 @@ export async function buildWebIfStale(root = ROOT) {
     if (code !== 0 || !fs.existsSync(path.join(fresh, "index.html"))) {
       throw new StepFailure("The browser app was not built; mobile/dist is unchanged.");
     }
+    // Imported here, since its libraries may only just have been installed.
+    await (await import("./webFinish.js")).finishWebApp(fresh);
     fs.writeFileSync(path.join(fresh, DIGEST_FILE), digest);
     if (fs.existsSync(dist)) fs.renameSync(dist, path.join(workshop, "previous"));
     fs.renameSync(fresh, dist);

@@ -1,5 +1,4 @@
 import path from "node:path";
-import compress from "@fastify/compress";
 import helmet from "@fastify/helmet";
 import serveFiles from "@fastify/static";
 import { ANYONE } from "../auth/guard.js";
@@ -21,6 +20,7 @@ const contentSecurityPolicy = {
     connectSrc: [SELF, "data:", "blob:"],
     fontSrc: [SELF],
     manifestSrc: [SELF],
+    workerSrc: [SELF],
     baseUri: [NONE],
     formAction: [NONE],
     frameAncestors: [NONE],
@@ -37,9 +37,9 @@ export async function webApp(app, { root }) {
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: "deny" },
   });
-  await app.register(compress, { globalDecompression: false });
   await app.register(serveFiles, {
     root,
+    preCompressed: true,
     dotfiles: "ignore",
     cacheControl: false,
     acceptRanges: false,

@@ -9,9 +9,9 @@ jest.mock(
 
 // The real icon loads its font after mounting, outside any test's control.
 jest.mock("@expo/vector-icons/Ionicons", () => {
-  const glyphs = require("@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json");
+  const glyphs = require("../../plugins/iconSubset").usedGlyphs();
   return ({ name }) => {
-    if (!(name in glyphs)) throw new Error(`No icon is named ${name}`);
+    if (!(name in glyphs)) throw new Error(`The shipped font has no icon named ${name}`);
     return null;
   };
 });
