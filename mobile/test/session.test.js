@@ -19,6 +19,7 @@ import {
   fromMenu,
   launch,
   launchAs,
+  MINUTE,
   openTab,
   press,
   pullToRefresh,
@@ -90,6 +91,16 @@ describe("A kept token", () => {
     ["Test operator 1", "In Progress"].forEach(see);
   });
 
+  test("from release 1.0.0 still works, and that release's cache is deleted", async () => {
+    device.storage = new Map([
+      ["oag.signedIn", "yes"],
+      ["oag.lists", DESCRIPTION],
+    ]);
+    await launch();
+    see("Not Started");
+    expect(everythingStored()).not.toContain(DESCRIPTION);
+  });
+
   test("outlasts a damaged cache", async () => {
     for (const key of device.storage.keys()) device.storage.set(key, "{");
     await launch();
@@ -129,7 +140,10 @@ describe("The end of a session", () => {
     await launchAs(operator);
     standIn.upset("postPunch", { refuse: "SESSION_EXPIRED" });
     await punch("Check in");
-    expectSignedOut("Session expired");
+    await wait(5 * MINUTE);
+    see("Session expired");
+    await signIn(operator);
+    ["Not Started", /^Not sent/].forEach(see);
   });
 
   test("a disabled account lands on Login with its own message", async () => {
@@ -184,6 +198,7 @@ describe("The end of a session", () => {
     device.pendingCameraResult = cameraResult();
     await setConnected(false);
     await fromMenu("Sign out");
+    await tap("Sign out anyway");
     expectSignedOut();
     expect(device.files.size).toBe(0);
 
@@ -204,6 +219,7 @@ describe("The end of a session", () => {
     fill({ Remark: "A private thought" });
     await tap("Cancel");
     await fromMenu("Sign out");
+    await tap("Sign out anyway");
     await signIn(supervisor);
     await press(cards()[0]);
     expect(field("Remark")).toHaveDisplayValue("");
@@ -215,11 +231,13 @@ describe("The end of a session", () => {
     device.storageFails = true;
     await fromMenu("Sign out");
     device.storageFails = false;
-    standIn.upset("getComplaints", { refuse: "UNAVAILABLE" });
+    const left = new Map(device.storage);
     await signIn(addTeam(2).supervisor);
+    left.forEach((value, key) => device.storage.set(key, value));
     device.isConnected = false;
     await launch();
     expect(everythingStored()).toContain(DESCRIPTION);
+    see("Dashboard");
     seeNo(DESCRIPTION);
   });
 

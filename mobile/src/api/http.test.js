@@ -1,16 +1,24 @@
 // The real client, against a loopback server that misbehaves to order.
 import { once } from "node:events";
+import { readdirSync } from "node:fs";
 import { createServer } from "node:http";
+import path from "node:path";
 import { inspect } from "node:util";
+
+import { say } from "@oag/rules";
 
 import { reportCrash } from "../device/crashReports";
 import { serverAddress } from "../device/serverAddress";
 import { setBearer } from "./bearer";
-import * as calls from "./calls";
 import http from "./http";
 
 jest.mock("../device/crashReports", () => ({ reportCrash: jest.fn() }));
 jest.mock("../device/serverAddress", () => ({ serverAddress: jest.fn() }));
+
+const calls = Object.assign(
+  {},
+  ...readdirSync(path.join(__dirname, "calls")).map((file) => require(`./calls/${file}`)),
+);
 
 const onEnded = jest.fn();
 let answer, received;
@@ -49,8 +57,9 @@ test("sends the token, and sets a timeout", async () => {
 test.each(Object.entries(calls))(
   "%s takes no page or stray JSON for success",
   async (name, call) => {
+    const first = name === "postPunch" ? "checkIn" : {};
     for (answer of [page(200), json(200, { ok: true })]) {
-      await expect(call(name === "getComplaints" ? {} : "checkIn", "key")).rejects.toMatchObject({
+      await expect(call(first, {}, "key")).rejects.toMatchObject({
         code: "UNEXPECTED_ANSWER",
         mayBeSaved: true,
       });
@@ -87,6 +96,24 @@ test.each([
   expect(onEnded).not.toHaveBeenCalled();
   expect(reportCrash).toHaveBeenCalledTimes(reports);
   expect(inspect([error, reportCrash.mock.calls], { depth: null })).not.toContain("secret");
+});
+
+test("a proxy's 401 at Login is not an expired session", async () => {
+  setBearer(null);
+  answer = (response) => response.writeHead(401).end();
+  await expect(calls.postSignIn({})).rejects.toMatchObject({ code: "UNEXPECTED_ANSWER" });
+});
+
+test("an error is said from the catalogue, or in the server's English if it is not there", async () => {
+  const known = { key: "password.required" };
+  answer = json(400, {
+    ...{ code: "NEW_CODE", message: "Something new", text: { key: "new.sentence" } },
+    fields: { password: "Password is required", code: "A {new} rule" },
+    fieldTexts: { password: known, code: { key: "new.rule" } },
+  });
+  const { text, fields } = await calls.postSignIn({}).catch((failure) => failure);
+  expect(fields.password).toEqual(known);
+  expect([say(text), say(fields.code)]).toEqual(["Something new", "A {new} rule"]);
 });
 
 test("a timeout reads as No connection, and may have been saved", async () => {

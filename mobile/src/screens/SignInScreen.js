@@ -63,6 +63,7 @@ export default function SignInScreen() {
             {...form.field("employeeCode")}
           />
           <PasswordField
+            key={form.passwordKey}
             ref={password}
             label={t("signIn.password")}
             enterKeyHint="go"

@@ -35,7 +35,10 @@ export function useSignInForm() {
   const attempt = useAttempt();
   const form = useForm({ initial, check: signInProblems, submission: attempt });
 
+  const [forgotten, setForgotten] = useState(0);
+
   const forget = useEffectEvent(() => {
+    if (form.values.password) setForgotten((count) => count + 1);
     form.reset({ password: "" });
     // That one explains why Login is showing at all, however long ago it happened.
     if (attempt.error?.code !== ERROR.SESSION_EXPIRED) dismissSessionError();
@@ -48,5 +51,6 @@ export function useSignInForm() {
 
   useEffect(() => onBackground(() => forget()), []);
 
-  return form;
+  // A new key also hides again a password field that was left showing.
+  return { ...form, passwordKey: forgotten };
 }

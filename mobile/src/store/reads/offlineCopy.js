@@ -36,12 +36,16 @@ function copyOf({ answers, records }) {
   return copy;
 }
 
+// What the device is known to hold, which need not be written back.
+let loaded = null;
+
 export async function loadOfflineCopy() {
   const copy = await recall(NAME);
   if (!copy) return;
   for (const { stamp } of [copy.answers, copy.records].flatMap(Object.values)) {
     continueStampsAfter(stamp);
   }
+  loaded = copy;
   useReads.setState(copy);
 }
 
@@ -49,9 +53,10 @@ export async function loadOfflineCopy() {
 export function trackOfflineCopy() {
   let timer;
   const stopListening = useReads.subscribe((now, before) => {
-    if (now.answers === before.answers && now.records === before.records) return;
+    const isLike = (other) => now.answers === other?.answers && now.records === other.records;
+    if (isLike(before) || isLike(loaded)) return;
     clearTimeout(timer);
-    // An empty state is an account that has ended, or whose copy is still to be loaded.
+    // The initial state is an account that has ended, or whose copy is still to be loaded.
     if (now !== useReads.getInitialState()) timer = setTimeout(() => remember(NAME, copyOf(now)));
   });
   return () => [clearTimeout(timer), stopListening()];
