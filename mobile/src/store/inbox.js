@@ -12,3 +12,5 @@ const inbox = defineResource({
 
 /** How many things are waiting for the signed-in person. */
 export const useInbox = () => useResource(inbox).data ?? NOTHING;
+
+export const refreshInbox = () => inbox.refresh();

@@ -7,6 +7,7 @@ import { DESCRIPTION } from "./steps";
 jest.mock("../../src/api/calls/account", () => require("../standIns/calls/account"));
 jest.mock("../../src/api/calls/attendance", () => require("../standIns/calls/attendance"));
 jest.mock("../../src/api/calls/complaints", () => require("../standIns/calls/complaints"));
+jest.mock("../../src/api/calls/days", () => require("../standIns/calls/days"));
 
 export * from "./steps";
 
