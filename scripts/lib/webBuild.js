@@ -31,8 +31,11 @@ function digestSources(root) {
   );
 }
 
+// Imported late, since its libraries may only just have been installed.
+const finishWebApp = async (folder) => (await import("./webFinish.js")).finishWebApp(folder);
+
 /** Exports the browser app to mobile/dist, unless what is there came from the same sources. */
-export async function buildWebIfStale(root = ROOT) {
+export async function buildWebIfStale(root = ROOT, finish = finishWebApp) {
   const mobile = path.join(root, "mobile");
   const dist = path.join(mobile, "dist");
   const digest = digestSources(root);
@@ -53,8 +56,7 @@ export async function buildWebIfStale(root = ROOT) {
     if (code !== 0 || !fs.existsSync(path.join(fresh, "index.html"))) {
       throw new StepFailure("The browser app was not built; mobile/dist is unchanged.");
     }
-    // Imported here, since its libraries may only just have been installed.
-    await (await import("./webFinish.js")).finishWebApp(fresh);
+    await finish(fresh);
     fs.writeFileSync(path.join(fresh, DIGEST_FILE), digest);
     if (fs.existsSync(dist)) fs.renameSync(dist, path.join(workshop, "previous"));
     fs.renameSync(fresh, dist);

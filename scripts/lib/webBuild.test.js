@@ -17,10 +17,13 @@ const FAKE_EXPO = `
   if (app === "broken") process.exit(1);
 `;
 
+// The browser tests cover the offline shell, which is slow to make.
+const build = (root) => buildWebIfStale(root, () => {});
+
 async function builtProject(t) {
   t.mock.method(process.stderr, "write", () => true);
   const root = scratchFolder({ "node_modules/expo/bin/cli.js": FAKE_EXPO, "mobile/App.js": "one" });
-  assert.equal(await buildWebIfStale(root), true);
+  assert.equal(await build(root), true);
   return root;
 }
 
@@ -29,24 +32,24 @@ const pageOf = (root) => JSON.parse(fs.readFileSync(path.join(root, "mobile/dist
 test("a change to any source rebuilds, once", async (t) => {
   const root = await builtProject(t);
   for (const file of ["rules/a.js", "package-lock.json", "mobile/src/a/b.js", "mobile/App.js"]) {
-    assert.equal(await buildWebIfStale(writeFiles(root, { [file]: "two" })), true, file);
-    assert.equal(await buildWebIfStale(root), false, file);
+    assert.equal(await build(writeFiles(root, { [file]: "two" })), true, file);
+    assert.equal(await build(root), false, file);
   }
   assert.equal(pageOf(root).app, "two");
   fs.rmSync(path.join(root, "rules/a.js"));
-  assert.equal(await buildWebIfStale(root), true);
+  assert.equal(await build(root), true);
 });
 
 test("tests, the server and a rewritten but equal file do not rebuild", async (t) => {
   const root = await builtProject(t);
   writeFiles(root, { "mobile/src/a.test.js": "", "server/a.js": "", "mobile/App.js": "one" });
-  assert.equal(await buildWebIfStale(root), false);
+  assert.equal(await build(root), false);
 });
 
 for (const fault of ["broken", "interrupted"]) {
   test(`a build that is ${fault} leaves the last good one and no litter`, async (t) => {
     const root = writeFiles(await builtProject(t), { "mobile/App.js": fault });
-    await assert.rejects(buildWebIfStale(root), /mobile\/dist is unchanged/);
+    await assert.rejects(build(root), /mobile\/dist is unchanged/);
     assert.equal(pageOf(root).app, "one");
     assert.deepEqual(fs.readdirSync(path.join(root, "mobile/.expo")), []);
   });

@@ -23,7 +23,7 @@ function writeServiceWorker(folder, language) {
     // Their names hold a hash, so the copy that the page has just fetched will do.
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     ignoreURLParametersMatching: [/./],
-    maximumFileSizeToCacheInBytes: Infinity,
+    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
     skipWaiting: true,
     clientsClaim: true,
     inlineWorkboxRuntime: true,
