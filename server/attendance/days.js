@@ -85,10 +85,11 @@ function dateByShift(timeline, calendarDate, now) {
   for (const date of [dayBefore(calendarDate), calendarDate, dayAfter(calendarDate)]) {
     const { shift } = scheduleOn(timeline, date);
     if (!shift || now < shift.start - LEAD_MS) continue;
-    const distance = Math.abs(now - shift.start);
+    // The half settles a tie for the later start.
+    const distance = Math.abs(now + 0.5 - shift.start);
     if (now >= shift.end) {
       if (now < shift.end + CURRENT_AFTER_SHIFT_MS) justEnded = date;
-    } else if (!nearest || distance <= nearest.distance) {
+    } else if (!nearest || distance < nearest.distance) {
       nearest = { date, distance };
     }
   }
@@ -134,14 +135,17 @@ export function currentDateAt(person, now) {
 /** Every instant at which a rule of `currentDateAt` begins or ceases to name this date. */
 function turningPointsOf(person, date) {
   const { midnight, workday, shift } = scheduleOn(person.timeline, date);
-  const next = scheduleOn(person.timeline, dayAfter(date)).shift;
+  // After a move to a distant zone, even the shift after next can overlap this one.
+  const rivals = [dayAfter(date), dayAfter(dayAfter(date))].map(
+    (later) => scheduleOn(person.timeline, later).shift,
+  );
   const record = recordOn(person, date);
   const finishes = finishesOf(record);
   return [
     ...[midnight, workday.startsAt, record.closesAt, record.checkIn?.at],
     ...[...finishes, ...finishes.map((at) => at + CURRENT_AFTER_FINISH_MS)],
     ...(shift ? [shift.start - LEAD_MS, shift.end, shift.end + CURRENT_AFTER_SHIFT_MS] : []),
-    shift && next && (shift.start + next.start) / 2,
+    ...rivals.map((rival) => shift && rival && (shift.start + rival.start) / 2),
   ];
 }
 
