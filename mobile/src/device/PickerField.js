@@ -9,18 +9,16 @@ import { space } from "../constants/metrics";
 import { palette } from "../constants/palette";
 import { surfaces } from "../constants/surfaces";
 import { textStyles } from "../constants/textStyles";
-import { formatDay, formatTime } from "../utils/format";
-import { t } from "../utils/text";
-
-// No zone changed its clocks on this date, so every time of day exists on it.
-const timeToDate = (time) => parseISO(`2021-06-15T${time}`);
+import { formatClock, formatDay } from "../utils/format";
+import { currentLocale, t } from "../utils/text";
 
 const MODES = {
   date: { toDate: parseISO, fromDate: dayOf, format: formatDay },
   time: {
-    toDate: timeToDate,
+    // No zone changed its clocks on this date, so every time of day exists on it.
+    toDate: (time) => parseISO(`2021-06-15T${time}`),
     fromDate: (date) => date.toTimeString().slice(0, 5),
-    format: (time) => formatTime(timeToDate(time)),
+    format: formatClock,
   },
 };
 
@@ -48,9 +46,10 @@ export default function PickerField({ mode, label, value, earliest, latest, onPi
           open
           mode={mode}
           theme="light"
+          locale={currentLocale()}
           title={label}
-          confirmText={t("picker.confirm")}
-          cancelText={t("picker.cancel")}
+          confirmText={t("common.confirm")}
+          cancelText={t("common.cancel")}
           date={opensOn}
           minimumDate={earliest ? parseISO(earliest) : undefined}
           maximumDate={latest ? endOfDay(parseISO(latest)) : undefined}

@@ -1,42 +1,54 @@
-import { ROLE } from "@oag/rules";
+import { isResolved } from "@oag/rules";
 import { RefreshControl, View } from "react-native";
 
 import ComplaintSummary from "../components/complaints/ComplaintSummary";
-import StatusHistory from "../components/complaints/StatusHistory";
-import { HANDED_OVER, useComplaint } from "../components/complaints/useComplaint";
-import Notice from "../components/ui/Notice";
+import DisputedDay from "../components/complaints/DisputedDay";
+import MissingComplaint from "../components/complaints/MissingComplaint";
+import NextSteps from "../components/complaints/NextSteps";
+import Timeline from "../components/complaints/Timeline";
+import UnsentWords from "../components/complaints/UnsentWords";
+import { useComplaint } from "../components/complaints/useComplaint";
 import Page from "../components/ui/Page";
 import Scroller from "../components/ui/Scroller";
 import StaleNotice from "../components/ui/StaleNotice";
-import { useRefresh } from "../components/ui/useRefresh";
 import { surfaces } from "../constants/surfaces";
-import { useSession } from "../store/session";
+import { operatorText } from "../utils/complaintText";
+import { hasWholeTimeline } from "../utils/complaintTimeline";
+import { t } from "../utils/text";
 
 export default function ComplaintDetailScreen({ navigation, route }) {
-  const isSupervisor = useSession((state) => state.user?.role === ROLE.SUPERVISOR);
-  const { complaint, error, fetchedAt, isGone, reload } = useComplaint(route.params.complaint);
-  const pull = useRefresh(reload);
+  const reading = useComplaint(route.params.id, { showsAll: true });
+  const { id, complaint, today, forSupervisor, fetchedAt, error, onRetry, pull } = reading;
+  const otherSide = () =>
+    forSupervisor ? operatorText(complaint) : t("detail.with", { name: complaint.supervisorName });
 
   return (
     <Page
-      tag="Complaint"
-      title="Complaint Detail"
+      tag={t("detail.tag")}
+      title={t("detail.title")}
       onBack={() => navigation.goBack()}
       onRefresh={pull.onRefresh}
     >
       <Scroller refreshControl={<RefreshControl {...pull} />}>
-        {fetchedAt && <StaleNotice fetchedAt={fetchedAt} error={error} onRetry={reload} />}
-        <View style={surfaces.outlined}>
-          <ComplaintSummary complaint={complaint} showOperator={isSupervisor} />
-        </View>
-        {isGone && isSupervisor ? (
-          <Notice text={HANDED_OVER} />
+        {complaint ? (
+          <>
+            {hasWholeTimeline(complaint) && (
+              <StaleNotice fetchedAt={fetchedAt} error={error} onRetry={onRetry} />
+            )}
+            <View style={surfaces.outlined}>
+              <ComplaintSummary complaint={complaint} today={today} person={otherSide()} />
+            </View>
+            <DisputedDay {...reading} />
+            <View style={surfaces.outlined}>
+              <Timeline {...reading} />
+            </View>
+            {isResolved(complaint.status) && <UnsentWords id={id} />}
+          </>
         ) : (
-          <View style={surfaces.outlined}>
-            <StatusHistory complaint={complaint} error={error} onRetry={reload} />
-          </View>
+          <MissingComplaint {...reading} />
         )}
       </Scroller>
+      {complaint && !forSupervisor && <NextSteps complaint={complaint} />}
     </Page>
   );
 }

@@ -1,19 +1,36 @@
-import { postComplaint } from "../api/calls";
-import { noteSaved } from "./complaintLists";
+import { message } from "@oag/rules";
 
-// No secret, and unique for one operator is enough. Keys in time order are quicker to index.
-const newKey = () => `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+import { postComplaint } from "../api/calls/complaints";
+import { hasSameWords } from "../utils/sameWords";
+import { complaints } from "./complaints";
+import { clearDraft, readDraft } from "./drafts";
+import { LIST, resetFilters } from "./filters";
+import { TOPIC } from "./reads";
+import { defineSubmission } from "./submissions";
 
-/** Returns a function that files a draft. The same draft sent again is filed only once. */
-export function createComplaintFiler() {
-  let unconfirmed = null;
-  return async ({ type, description }) => {
-    const draft = { type, description: description.trim() };
-    const content = JSON.stringify(draft);
-    if (unconfirmed?.content !== content) unconfirmed = { content, key: newKey() };
-    const send = () => postComplaint(draft, unconfirmed.key);
-    // With its key, sending again is also how to find out whether a lost try was saved.
-    noteSaved(await send().catch((error) => (error.mayBeSaved ? send() : Promise.reject(error))));
-    unconfirmed = null;
-  };
+export const COMPLAINT_DRAFT = "complaint";
+
+export const BLANK_COMPLAINT = { type: "", description: "", confidential: false, aboutDate: null };
+
+function isDraftOf(complaint) {
+  const { description, ...choices } = { ...BLANK_COMPLAINT, ...readDraft(COMPLAINT_DRAFT) };
+  return (
+    hasSameWords(description, complaint.description) &&
+    Object.entries(choices).every(([name, value]) => complaint[name] === value)
+  );
 }
+
+export const filing = defineSubmission({
+  name: "complaint",
+  label: message("tab.newComplaint"),
+  send: postComplaint,
+  makesStale: [TOPIC.COMPLAINTS],
+  onSaved(complaint) {
+    complaints.put(complaint);
+    resetFilters(LIST.OWN);
+    // What has been typed since a lost answer may be another complaint altogether.
+    if (isDraftOf(complaint)) clearDraft(COMPLAINT_DRAFT);
+  },
+  success: (_complaint, { edited }) =>
+    message(edited || readDraft(COMPLAINT_DRAFT) ? "filing.earlierSaved" : "filing.saved"),
+});

@@ -1,45 +1,50 @@
 import { isResolved } from "@oag/rules";
 import { memo } from "react";
-import { Pressable, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
-import { space } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
+import { operatorText } from "../../utils/complaintText";
+import { t, useLanguage } from "../../utils/text";
 import Icon from "../ui/Icon";
+import Tappable from "../ui/Tappable";
 import ComplaintSummary from "./ComplaintSummary";
 
 // Holds no state: the list recycles its rows.
-function ComplaintCard({ complaint, forSupervisor, onOpen }) {
-  const updatable = forSupervisor && !isResolved(complaint.status);
+function ComplaintCard({ complaint, today, forSupervisor, onOpen }) {
+  useLanguage();
+  const { id, status, unread } = complaint;
+  const updatable = forSupervisor && !isResolved(status);
   return (
-    <Pressable
-      role="button"
+    <Tappable
       testID="complaint-card"
-      onPress={() => onOpen(updatable ? "UpdateStatus" : "ComplaintDetail", { complaint })}
-      style={({ pressed }) => [surfaces.outlined, styles.card, pressed && surfaces.pressed]}
+      onPress={() => onOpen(updatable ? "UpdateStatus" : "ComplaintDetail", { id })}
+      style={[surfaces.outlined, unread && styles.unread]}
     >
       <ComplaintSummary
         complaint={complaint}
-        showOperator={forSupervisor}
+        today={today}
+        person={forSupervisor && operatorText(complaint)}
+        unread={unread}
         lines={3}
         trailing={
           <View style={styles.link}>
             <Text style={[textStyles.caption, styles.linkText]}>
-              {updatable ? "Update" : "Details"}
+              {t(updatable ? "card.update" : "card.details")}
             </Text>
             <Icon name="chevron-forward" color={palette.link} size={14} />
           </View>
         }
       />
-    </Pressable>
+    </Tappable>
   );
 }
 
 export default memo(ComplaintCard);
 
 const styles = StyleSheet.create({
-  card: { marginBottom: space.md, marginHorizontal: space.gutter },
+  unread: { borderColor: palette.link, boxShadow: `inset 4px 0 0 ${palette.link}` },
   link: { alignItems: "center", flexDirection: "row", gap: 2 },
   linkText: { color: palette.link, fontWeight: "800" },
 });

@@ -1,108 +1,60 @@
-import { FILTER_WANTS_RESOLVED } from "@oag/rules";
+import { ignoresDates } from "@oag/rules";
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
-import { useCallback } from "react";
-import { StyleSheet, View } from "react-native";
+import { useState } from "react";
 
-import { space } from "../../constants/metrics";
-import { loadMore } from "../../store/complaintLists";
-import { chooseStatus, reachBackTo } from "../../store/filters";
+import { complaintList, listParams, useServerDate } from "../../store/complaintLists";
+import { LIST, useFilters } from "../../store/filters";
+import { useResource } from "../../store/reads";
+import { t } from "../../utils/text";
 import HomePage from "../account/HomePage";
-import Button from "../ui/Button";
-import ChoiceChips from "../ui/ChoiceChips";
-import NotLoaded from "../ui/NotLoaded";
-import Placard from "../ui/Placard";
-import StaleNotice from "../ui/StaleNotice";
+import List from "../ui/List";
 import ComplaintCard from "./ComplaintCard";
-import ListFooter from "./ListFooter";
-import RangeControls from "./RangeControls";
-import { useComplaintList } from "./useComplaintList";
+import ListControls from "./ListControls";
 
-// By default FlashList holds its place when rows arrive on top, which would hide a new complaint.
-const SHOW_NEW_ROWS = { disabled: true };
-
-const keyOf = (complaint) => complaint.id;
-
-/** Either role's page of complaints. The first of `filters` is chosen at the start. */
-export default function ComplaintList({ title, filters, forSupervisor = false }) {
+/** Either role's page of complaints. `above` stays in sight, and `lead` scrolls with the list. */
+export default function ComplaintList({ list, search = "", above, lead, ...page }) {
   const { navigate } = useNavigation();
-  const { key, query, today, isDefaultRange, list, fetch, pull } = useComplaintList(
-    filters[0].value,
-  );
-  const error = fetch?.kind === "refresh" ? fetch.error : null;
+  const { today, heardAt } = useServerDate();
+  const params = listParams(useFilters(list), search);
+  const { data, fetchedAt, ...resource } = useResource(complaintList, params);
+  const [refreshes, setRefreshes] = useState(0);
+  const forSupervisor = list === LIST.DASHBOARD;
 
-  const renderCard = useCallback(
-    ({ item }) => (
-      <ComplaintCard complaint={item} forSupervisor={forSupervisor} onOpen={navigate} />
-    ),
-    [forSupervisor, navigate],
-  );
+  // An operator has just filed what arrives on top. A supervisor keeps their place until they ask.
+  const topKey = JSON.stringify([params, refreshes, forSupervisor || data?.items[0]?.id]);
 
-  function showOlderUnresolved() {
-    chooseStatus(filters.find(({ value }) => FILTER_WANTS_RESOLVED[value] === false).value);
-    reachBackTo(list.olderUnresolvedAt, today);
+  function refresh() {
+    setRefreshes(refreshes + 1);
+    resource.pull.onRefresh();
   }
 
-  const controls = (
-    <View style={styles.controls}>
-      <RangeControls range={query} today={today} isDefault={isDefaultRange} />
-      <ChoiceChips label="Show" options={filters} value={query.status} onChoose={chooseStatus} />
-      {list?.olderUnresolved > 0 && (
-        <Button
-          small
-          look="attention"
-          icon="time-outline"
-          label={`${list.olderUnresolved} older unresolved`}
-          onPress={showOlderUnresolved}
-        />
-      )}
-    </View>
-  );
-
-  const nothing = list ? (
-    list.complete && (
-      <Placard
-        icon="file-tray-outline"
-        title="No complaints in this period"
-        detail="Change the dates or the filter to see others."
-      />
-    )
-  ) : (
-    <NotLoaded what="complaints" error={error} onRetry={pull.onRefresh} />
-  );
-
   return (
-    <HomePage title={title} onRefresh={pull.onRefresh}>
-      {list && (
-        <StaleNotice
-          fetchedAt={list.fetchedAt}
-          error={error}
-          onRetry={pull.onRefresh}
-          style={styles.banner}
-        />
-      )}
-      <FlashList
+    <HomePage onRefresh={refresh} {...page}>
+      {above}
+      <List
         testID="complaint-list"
-        data={list?.items}
-        keyExtractor={keyOf}
-        renderItem={renderCard}
-        maintainVisibleContentPosition={SHOW_NEW_ROWS}
-        ListHeaderComponent={controls}
-        ListEmptyComponent={nothing || null}
-        ListFooterComponent={
-          list && !list.complete ? (
-            <ListFooter fetch={fetch} onLoadMore={() => loadMore(key)} />
-          ) : null
+        resource={{ ...resource, data, fetchedAt: fetchedAt ?? heardAt }}
+        topKey={topKey}
+        header={
+          <>
+            {lead}
+            <ListControls list={list} today={today} answer={data} isSearch={Boolean(params.q)} />
+          </>
         }
-        onEndReached={() => loadMore(key)}
-        onEndReachedThreshold={1}
-        {...pull}
+        empty={{
+          icon: params.q ? "search-outline" : "file-tray-outline",
+          title: t(params.q || ignoresDates(params.status) ? "filter.noneFound" : "filter.noneInPeriod"),
+          detail: t("filter.tryOthers"),
+        }}
+        renderItem={(complaint) => (
+          <ComplaintCard
+            complaint={complaint}
+            today={today}
+            forSupervisor={forSupervisor}
+            onOpen={navigate}
+          />
+        )}
       />
     </HomePage>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: space.md, padding: space.gutter },
-  banner: { borderRadius: 0, paddingHorizontal: space.gutter },
-});

@@ -1,34 +1,48 @@
-import { COMPLAINT_TYPE_LABEL } from "@oag/rules";
 import { StyleSheet, Text, View } from "react-native";
 
+import { COMPLAINT_STATUS_LOOK, FLAG_LOOK } from "../../constants/complaintLooks";
+import { space } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
+import { deadlineText, formatReference } from "../../utils/complaintText";
 import { formatDateTime } from "../../utils/format";
+import { labelOf, t } from "../../utils/text";
+import EnumPill from "../ui/EnumPill";
 import Icon from "../ui/Icon";
-import StatusPill from "./StatusPill";
+import Fact from "./Fact";
 
-const operatorOf = ({ operatorName, operatorCode }) => `${operatorName} (${operatorCode})`;
-
-/** `lines` shortens the description; `trailing` sits beside the date. */
-export default function ComplaintSummary({ complaint, showOperator, lines, trailing }) {
+/** `person` is a line under the title, `lines` shortens the description, and `trailing` ends it. */
+export default function ComplaintSummary({ complaint, today, person, unread, lines, trailing }) {
+  const { type, status, description, reference, createdAt, overdue } = complaint;
+  const deadline = deadlineText(complaint, today);
+  const flag = (name) => <Fact text={t(`card.${name}`)} {...FLAG_LOOK[name]} />;
   return (
     <>
       <View style={surfaces.titleRow}>
-        <Text style={textStyles.cardTitle}>{COMPLAINT_TYPE_LABEL[complaint.type]}</Text>
-        <StatusPill status={complaint.status} />
+        <Text style={[textStyles.cardTitle, unread && styles.unread]}>
+          {labelOf("complaintType", type)}
+        </Text>
+        <EnumPill prefix="complaintStatus" value={status} looks={COMPLAINT_STATUS_LOOK} />
       </View>
-      {showOperator && (
-        <View style={styles.operator}>
+      {person && (
+        <View style={styles.person}>
           <Icon name="person-outline" color={palette.secondary} size={15} />
-          <Text style={[textStyles.secondary, styles.name]}>{operatorOf(complaint)}</Text>
+          <Text style={[textStyles.secondary, styles.name]}>{person}</Text>
         </View>
       )}
       <Text numberOfLines={lines} style={textStyles.body}>
-        {complaint.description}
+        {description}
       </Text>
+      <View style={styles.facts}>
+        <Text style={[textStyles.caption, styles.reference]}>{formatReference(reference)}</Text>
+        {unread && flag("unread")}
+        {deadline && <Fact text={deadline} {...FLAG_LOOK[overdue ? "overdue" : "due"]} />}
+        {complaint.confidential && flag("confidential")}
+        {complaint.escalated && flag("escalated")}
+      </View>
       <View style={surfaces.titleRow}>
-        <Text style={textStyles.caption}>{formatDateTime(complaint.createdAt)}</Text>
+        <Text style={textStyles.caption}>{formatDateTime(createdAt)}</Text>
         {trailing}
       </View>
     </>
@@ -36,6 +50,9 @@ export default function ComplaintSummary({ complaint, showOperator, lines, trail
 }
 
 const styles = StyleSheet.create({
-  operator: { alignItems: "center", flexDirection: "row", gap: 6 },
+  unread: { color: palette.navy, fontWeight: "900" },
+  person: { alignItems: "center", flexDirection: "row", gap: 6 },
   name: { flex: 1, fontWeight: "600" },
+  facts: { columnGap: space.md, flexDirection: "row", flexWrap: "wrap", rowGap: space.xs },
+  reference: { color: palette.navy, fontWeight: "800" },
 });

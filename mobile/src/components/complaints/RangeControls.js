@@ -1,54 +1,52 @@
-import { RANGE_DEFAULT_DAYS } from "@oag/rules";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { space } from "../../constants/metrics";
 import DayPicker from "../../device/DayPicker";
-import { chooseRange, resetRange } from "../../store/filters";
-import Button from "../ui/Button";
+import { chooseRange } from "../../store/filters";
+import { t } from "../../utils/text";
 import Field from "../ui/Field";
+import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
 
-const ENDS = { from: "From", to: "To" };
-
-export default function RangeControls({ range: { from, to }, today, isDefault }) {
+export default function RangeControls({ list, range, today }) {
+  const { navigate } = useNavigation();
   const [refusal, setRefusal] = useState(null);
-  const range = { from, to };
+  if (refusal && (refusal.from !== range.from || refusal.to !== range.to)) setRefusal(null);
+
+  function pick(end, day) {
+    const reason = chooseRange(list, { ...range, [end]: day }, today);
+    setRefusal(reason && { ...range, reason });
+  }
 
   return (
     <>
-      <View style={styles.ends}>
-        {Object.entries(ENDS).map(([end, label]) => (
-          <Field key={end} label={label} style={styles.end}>
+      <View style={styles.row}>
+        {["from", "to"].map((end) => (
+          <Field key={end} label={t(`filter.${end}`)} style={styles.end}>
             <DayPicker
-              label={label}
+              label={t(`filter.${end}`)}
               day={range[end]}
               latest={today}
-              onPick={(day) =>
-                setRefusal({ from, to, reason: chooseRange({ ...range, [end]: day }, today) })
-              }
+              onPick={(day) => pick(end, day)}
             />
           </Field>
         ))}
+        <View style={styles.month}>
+          <IconButton
+            label={t("filter.chooseMonth")}
+            icon="calendar-number-outline"
+            onPress={() => navigate("ChooseMonth", { list })}
+          />
+        </View>
       </View>
-      {refusal?.from === from && refusal.to === to && <Notice text={refusal.reason} />}
-      {!isDefault && (
-        <Button
-          small
-          look="soft"
-          icon="calendar-outline"
-          label={`Last ${RANGE_DEFAULT_DAYS} days`}
-          onPress={() => {
-            setRefusal(null);
-            resetRange();
-          }}
-        />
-      )}
+      <Notice text={refusal && t(refusal.reason)} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  ends: { flexDirection: "row", gap: space.sm },
+  row: { alignItems: "flex-end", flexDirection: "row", gap: 6 },
   end: { flex: 1 },
+  month: { paddingBottom: 2 },
 });

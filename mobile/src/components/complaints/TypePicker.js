@@ -1,20 +1,21 @@
-import { COMPLAINT_TYPE_LABEL } from "@oag/rules";
+import { COMPLAINT_TYPES } from "@oag/rules";
 import { Picker } from "@react-native-picker/picker";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { space } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import { surfaces } from "../../constants/surfaces";
+import { t } from "../../utils/text";
 import Field from "../ui/Field";
 import Icon from "../ui/Icon";
 
 export default function TypePicker({ value, error, onChangeText }) {
   return (
-    <Field label="Type" error={error}>
+    <Field label={t("filing.type")} error={error}>
       <View style={[surfaces.input, styles.box, error && surfaces.invalid]}>
         <Icon name="pricetag-outline" color={palette.muted} />
         <Picker
-          accessibilityLabel="Type"
+          accessibilityLabel={t("filing.type")}
           selectedValue={value}
           onValueChange={(type) => onChangeText(type)}
           dropdownIconColor={palette.muted}
@@ -22,9 +23,9 @@ export default function TypePicker({ value, error, onChangeText }) {
           style={[styles.item, styles.picker]}
         >
           {/* Without this row the picker would show the first type as if it were chosen. */}
-          <Picker.Item label="Select…" value="" color={palette.muted} />
-          {Object.entries(COMPLAINT_TYPE_LABEL).map(([type, label]) => (
-            <Picker.Item key={type} label={label} value={type} color={palette.text} />
+          <Picker.Item label={t("picker.select")} value="" color={palette.muted} />
+          {COMPLAINT_TYPES.map((type) => (
+            <Picker.Item key={type} label={t(`complaintType.${type}`)} value={type} color={palette.text} />
           ))}
         </Picker>
       </View>

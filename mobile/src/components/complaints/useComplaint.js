@@ -1,29 +1,45 @@
-import { ERROR } from "@oag/rules";
-import { useCallback, useState } from "react";
+import { ERROR, ROLE } from "@oag/rules";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 
-import { readComplaint } from "../../store/statusChange";
+import { useServerDate } from "../../store/complaintLists";
+import { complaintDetail, markRead } from "../../store/complaints";
+import { useOnline } from "../../store/connection";
+import { useResource } from "../../store/reads";
+import { useSession } from "../../store/session";
+import { hasWholeTimeline } from "../../utils/complaintTimeline";
 
-export const HANDED_OVER = "This complaint has been handed to another supervisor.";
-
-/** Starts from a list's copy of a complaint, which has no history, and follows the server's. */
-export function useComplaint(listed) {
-  const [state, setState] = useState({ complaint: listed, error: null, fetchedAt: null });
-
-  const show = useCallback((complaint) => {
-    const fetchedAt = Date.now();
-    setState((current) =>
-      complaint.updatedAt < current.complaint.updatedAt
-        ? current
-        : { complaint, error: null, fetchedAt },
-    );
-  }, []);
-
-  const fail = useCallback((error) => setState((current) => ({ ...current, error })), []);
-
-  const reload = useCallback(
-    () => readComplaint(listed.id).then(show, fail),
-    [listed.id, show, fail],
+function useMarkingRead(complaint, fetchedAt) {
+  const online = useOnline();
+  const { id, updatedAt } = complaint ?? {};
+  const isDue = online && complaint?.unread && hasWholeTimeline(complaint);
+  // Each new answer is another chance, in case the last word to the server was lost.
+  const chance = isDue && fetchedAt;
+  useFocusEffect(
+    useCallback(() => {
+      if (chance) markRead({ id, updatedAt });
+    }, [chance, id, updatedAt]),
   );
+}
 
-  return { ...state, isGone: state.error?.code === ERROR.NOT_FOUND, reload, show, fail };
+/**
+ * One complaint for a screen: null if it is gone or not loaded. With `showsAll`, having its whole
+ * timeline on screen counts as reading it. `submission` is the screen's write, if it has one.
+ */
+export function useComplaint(id, { showsAll = false, submission } = {}) {
+  const { data, error, fetchedAt, refresh, pull } = useResource(complaintDetail, { id });
+  const { today, heardAt } = useServerDate();
+  useMarkingRead(showsAll ? data : null, fetchedAt);
+  const isGone = !data && [error, submission?.error].some((each) => each?.code === ERROR.NOT_FOUND);
+  return {
+    id,
+    complaint: data,
+    isGone,
+    today,
+    forSupervisor: useSession((state) => state.user?.role === ROLE.SUPERVISOR),
+    error,
+    fetchedAt: fetchedAt ?? heardAt,
+    onRetry: refresh,
+    pull,
+  };
 }

@@ -1,66 +1,81 @@
-import { ERROR, nextStatuses, STATUS_LABEL, statusChangeProblems } from "@oag/rules";
-import { useEffect, useRef, useState } from "react";
+import { ERROR, nextStatuses, statusChangeProblems } from "@oag/rules";
+import { useState } from "react";
 
+import { accountId } from "../../store/account";
+import { remarkDraftOf, statusChange } from "../../store/complaintWrites";
 import { useOnline } from "../../store/connection";
-import { useSession } from "../../store/session";
-import { createStatusChanger, draftRemark, useRemarkDrafts } from "../../store/statusChange";
+import { useDraft } from "../../store/drafts";
+import { PHASE, useSubmission } from "../../store/submissions";
+import { hasWholeTimeline, newsSince } from "../../utils/complaintTimeline";
 import { useComplaint } from "./useComplaint";
 
-function stillNeeded(problems, remark) {
-  if (problems.status) return "Still needed: a new status";
-  return remark.trim() ? "Correct the remark to save" : "Still needed: a remark";
+const BLANK = { status: null, remark: "" };
+
+/** A remark is kept with the status that it was written for. A status alone is not worth keeping. */
+function useChoice(id) {
+  const [draft, keep] = useDraft(remarkDraftOf(id), BLANK);
+  const [picked, setPicked] = useState(draft.status);
+  function change({ status = picked, remark = draft.remark }) {
+    setPicked(status);
+    keep({ status: remark ? status : null, remark });
+  }
+  return [{ picked, remark: draft.remark }, change];
+}
+
+function stillNeeded(complaint, problems, remark) {
+  // Nobody may decide on a complaint whose news they cannot have seen.
+  if (complaint.unread && !hasWholeTimeline(complaint)) return "update.needsNews";
+  if (problems?.status) return "update.needsStatus";
+  return problems && !remark.trim() ? "update.needsRemark" : null;
 }
 
 /** Everything that the Update dialog shows and does. */
-export function useStatusUpdate(listed) {
+export function useStatusUpdate(id) {
   const online = useOnline();
-  const { complaint, error, isGone, reload, show, fail } = useComplaint(listed);
-  const [change] = useState(() => createStatusChanger(useSession.getState().user.id));
-  const [picked, setPicked] = useState(null);
-  const [outcome, setOutcome] = useState({});
-  const remark = useRemarkDrafts((drafts) => drafts[listed.id] ?? "");
-  const sending = useRef(false);
+  const submission = useSubmission(statusChange, id);
+  const reading = useComplaint(id, { showsAll: true, submission });
+  const { complaint, isGone } = reading;
+  const [{ picked, remark }, changeChoice] = useChoice(id);
+  const [openedAt] = useState(complaint?.updatedAt);
 
-  useEffect(() => {
-    if (online) reload();
-  }, [online, reload]);
-
-  const choices = isGone ? [] : nextStatuses(complaint.status);
+  const choices = complaint ? nextStatuses(complaint.status) : [];
   const status = choices.includes(picked) ? picked : null;
-  const lastChange = complaint.history?.at(-1);
   const problems = statusChangeProblems({ status, remark });
+  const needed = choices.length > 0 ? stillNeeded(complaint, problems, remark) : null;
 
-  async function save() {
-    if (sending.current) return;
-    sending.current = true;
-    setOutcome({ busy: true });
-    try {
-      await change(complaint, { status, remark });
-      setOutcome({ success: `Status changed to ${STATUS_LABEL[status]}` });
-    } catch (failure) {
-      sending.current = false;
-      if (failure.complaint) show(failure.complaint);
-      if (failure.code === ERROR.NOT_FOUND) fail(failure);
-      const isShownAlready = failure.complaint || failure.code === ERROR.NOT_FOUND;
-      setOutcome({ message: isShownAlready ? null : failure.explanation });
-    }
+  const { busy, saved, phase, error } = submission;
+  const wasOvertaken = error?.code === ERROR.STATUS_CONFLICT;
+  // The newest event may then be this very change.
+  const mayBeOwn = busy || saved || phase === PHASE.UNKNOWN;
+
+  function change(patch) {
+    if (busy) return;
+    changeChoice(patch);
+    if (error) submission.dismiss();
   }
 
+  const save = () =>
+    submission.submit({
+      id,
+      status,
+      remark: remark.trim() || null,
+      expectedStatus: complaint.status,
+      expectedUpdatedAt: complaint.updatedAt,
+    });
+
   return {
-    complaint,
-    history: { error, onRetry: reload },
-    isGone,
-    changeByOthers: lastChange?.at > listed.updatedAt ? lastChange : null,
+    reading,
+    submission: wasOvertaken || isGone ? { ...submission, error: null } : submission,
+    wasNotSaved: Boolean(error) && (wasOvertaken || isGone),
+    news: complaint && !mayBeOwn ? newsSince(complaint, openedAt, accountId()) : null,
     choices,
     status,
-    choose: setPicked,
+    writtenFor: remark && !status ? picked : null,
     remark,
-    setRemark: (text) => sending.current || draftRemark(listed.id, text),
     remarkProblem: problems?.remark,
-    needed: choices.length > 0 && problems && stillNeeded(problems, remark),
-    canSave: online && !problems,
+    needed: saved ? null : needed,
+    canSave: online && !problems && !needed,
+    change,
     save,
-    busy: false,
-    ...outcome,
   };
 }

@@ -1,11 +1,7 @@
 import ComplaintList from "../../components/complaints/ComplaintList";
-
-const FILTERS = [
-  { value: "all", label: "All" },
-  { value: "pending", label: "Pending" },
-  { value: "resolved", label: "Resolved" },
-];
+import { LIST } from "../../store/filters";
+import { t } from "../../utils/text";
 
 export default function MyComplaintsScreen() {
-  return <ComplaintList title="My Complaints" filters={FILTERS} />;
+  return <ComplaintList list={LIST.OWN} title={t("tab.myComplaints")} />;
 }

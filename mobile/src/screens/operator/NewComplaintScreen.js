@@ -1,59 +1,88 @@
-import { complaintProblems, DESCRIPTION_MAX, DESCRIPTION_MIN } from "@oag/rules";
-import { useState } from "react";
-import { Keyboard, View } from "react-native";
+import { DESCRIPTION_MAX, DESCRIPTION_MIN } from "@oag/rules";
+import { Keyboard, Text, View } from "react-native";
 
 import HomePage from "../../components/account/HomePage";
+import AboutDayField from "../../components/complaints/AboutDayField";
+import Recipient from "../../components/complaints/Recipient";
 import TypePicker from "../../components/complaints/TypePicker";
+import { useFilingForm } from "../../components/complaints/useFilingForm";
+import SubmissionStatus from "../../components/submissions/SubmissionStatus";
 import Button from "../../components/ui/Button";
 import Notice from "../../components/ui/Notice";
 import OfflineNotice from "../../components/ui/OfflineNotice";
 import Scroller from "../../components/ui/Scroller";
 import TextField from "../../components/ui/TextField";
-import { useForm } from "../../components/ui/useForm";
 import { surfaces } from "../../constants/surfaces";
+import { textStyles } from "../../constants/textStyles";
 import { useOnline } from "../../store/connection";
-import { createComplaintFiler } from "../../store/filing";
-import { showToast } from "../../store/toast";
+import { BLANK_COMPLAINT } from "../../store/filing";
+import { t } from "../../utils/text";
 
-const EMPTY = { type: "", description: "" };
-
-export default function NewComplaintScreen() {
+export default function NewComplaintScreen({ route }) {
   const online = useOnline();
-  const [file] = useState(createComplaintFiler);
+  const { form, isLeftOver, question } = useFilingForm(route.params);
 
-  async function send(draft) {
-    // The keyboard would cover the toast.
+  function submit() {
+    // The keyboard would cover the outcome.
     Keyboard.dismiss();
-    await file(draft);
-    showToast("Complaint submitted");
+    form.submit();
   }
 
-  const form = useForm({ initial: EMPTY, check: complaintProblems, send });
+  const unsentDraft = question && (
+    <View style={surfaces.card}>
+      <Text role="alert" style={textStyles.cardTitle}>
+        {t("detail.unsent")}
+      </Text>
+      <Text style={textStyles.body}>{form.values.description}</Text>
+      <Button label={t("filing.keepDraft")} onPress={question.onKeep} />
+      <Button look="quiet" label={t("filing.replaceDraft")} onPress={question.onReplace} />
+    </View>
+  );
+
+  const outcome = isLeftOver ? (
+    <Notice look="warning" text={t("filing.earlierSaved")} detail={t("filing.differs")}>
+      <Button
+        small
+        look="quiet"
+        label={t("detail.discard")}
+        onPress={() => form.change(BLANK_COMPLAINT)}
+      />
+    </Notice>
+  ) : (
+    <SubmissionStatus submission={form.status} />
+  );
 
   return (
-    <HomePage title="New Complaint">
+    <HomePage title={t("tab.newComplaint")}>
       <Scroller>
-        <OfflineNotice action="submit a complaint" />
-        <View style={surfaces.card}>
-          <TypePicker {...form.field("type")} />
-          <TextField
-            label="Description"
-            icon="create-outline"
-            placeholder="Tell your supervisor what happened, and when"
-            hint={`At least ${DESCRIPTION_MIN} characters`}
-            limit={DESCRIPTION_MAX}
-            lines={6}
-            {...form.field("description")}
-          />
-          <Notice text={form.message} />
-          <Button
-            label="Submit"
-            icon="paper-plane-outline"
-            busy={form.busy}
-            disabled={!online}
-            onPress={form.submit}
-          />
-        </View>
+        <OfflineNotice />
+        {unsentDraft ?? (
+          <View style={surfaces.card}>
+            <TypePicker {...form.field("type")} />
+            <TextField
+              label={t("filing.description")}
+              icon="create-outline"
+              placeholder={t("filing.prompt")}
+              hint={t("filing.atLeast", { min: DESCRIPTION_MIN })}
+              limit={DESCRIPTION_MAX}
+              lines={4}
+              {...form.field("description")}
+            />
+            <AboutDayField {...form.field("aboutDate")} />
+            <Recipient
+              confidential={form.values.confidential}
+              onChange={(confidential) => form.change({ confidential })}
+            />
+            {outcome}
+            <Button
+              label={t("common.submit")}
+              icon="paper-plane-outline"
+              busy={form.busy}
+              disabled={!online}
+              onPress={submit}
+            />
+          </View>
+        )}
       </Scroller>
     </HomePage>
   );

@@ -1,9 +1,13 @@
-import { isResolved, REMARK_MAX, STATUS_LABEL } from "@oag/rules";
+import { isResolved, REMARK_MAX } from "@oag/rules";
 import { StyleSheet, Text, View } from "react-native";
 
 import ComplaintSummary from "../../components/complaints/ComplaintSummary";
-import StatusHistory from "../../components/complaints/StatusHistory";
-import { HANDED_OVER } from "../../components/complaints/useComplaint";
+import DisputedDay from "../../components/complaints/DisputedDay";
+import MissingComplaint from "../../components/complaints/MissingComplaint";
+import NewestMessage from "../../components/complaints/NewestMessage";
+import ReplyButton from "../../components/complaints/ReplyButton";
+import Timeline from "../../components/complaints/Timeline";
+import UnsentWords from "../../components/complaints/UnsentWords";
 import { useStatusUpdate } from "../../components/complaints/useStatusUpdate";
 import ChoiceChips from "../../components/ui/ChoiceChips";
 import Field from "../../components/ui/Field";
@@ -11,71 +15,89 @@ import Notice from "../../components/ui/Notice";
 import OfflineNotice from "../../components/ui/OfflineNotice";
 import Sheet from "../../components/ui/Sheet";
 import TextField from "../../components/ui/TextField";
+import { COMPLAINT_STATUS_LOOK } from "../../constants/complaintLooks";
 import { space } from "../../constants/metrics";
-import { COMPLAINT_STATUS_LOOK } from "../../constants/statusLooks";
 import { textStyles } from "../../constants/textStyles";
-import { formatDateTime } from "../../utils/format";
+import { newsText, operatorText, statusLabel } from "../../utils/complaintText";
+import { hasWholeTimeline } from "../../utils/complaintTimeline";
+import { t } from "../../utils/text";
 
 const optionOf = (status) => ({
   value: status,
-  label: STATUS_LABEL[status],
+  label: statusLabel(status),
   icon: COMPLAINT_STATUS_LOOK[status].icon,
 });
 
-const conflictText = ({ byName, to, at }) =>
-  `${byName} changed this to ${STATUS_LABEL[to]} on ${formatDateTime(at)}.`;
-
 export default function UpdateDialog({ route }) {
-  const update = useStatusUpdate(route.params.complaint);
-  const { complaint, choices, status, changeByOthers, isGone, busy } = update;
+  const { id } = route.params;
+  const update = useStatusUpdate(id);
+  const { reading, submission, choices, status, writtenFor, remarkProblem, needed } = update;
+  const { complaint, today } = reading;
+  const { busy } = submission;
+  const news = update.news && newsText(update.news);
+
+  const decision = (
+    <>
+      <ReplyButton id={id} disabled={busy} />
+      <Field label={t("update.newStatus")} hint={isResolved(status) ? t("update.final") : null}>
+        <ChoiceChips
+          label={t("update.newStatus")}
+          options={choices.map(optionOf)}
+          value={status}
+          disabled={busy}
+          onChoose={(chosen) => update.change({ status: chosen })}
+        />
+      </Field>
+      <TextField
+        label={t("update.remark")}
+        icon="chatbox-outline"
+        placeholder={t(isResolved(status) ? "update.resolvedPrompt" : "common.optional")}
+        hint={
+          writtenFor
+            ? t("update.writtenFor", { status: statusLabel(writtenFor) })
+            : t("update.readByOperator")
+        }
+        limit={REMARK_MAX}
+        lines={2}
+        value={update.remark}
+        error={remarkProblem && t(remarkProblem)}
+        onChangeText={(remark) => update.change({ remark })}
+      />
+    </>
+  );
 
   return (
     <Sheet
       icon="create-outline"
-      title="Update complaint"
+      title={t("update.title")}
       tall
-      success={update.success}
-      action={{ label: "Save", busy, disabled: !update.canSave, onPress: update.save }}
+      submission={submission}
+      action={{ label: t("common.save"), busy, disabled: !update.canSave, onPress: update.save }}
       notes={
         <>
-          <OfflineNotice action="save" />
-          <Notice text={isGone ? HANDED_OVER : update.message} />
-          {changeByOthers && !isGone && (
-            <Notice look="warning" text={conflictText(changeByOthers)} />
+          <OfflineNotice />
+          {update.wasNotSaved ? (
+            <Notice text={t("update.notSaved")} detail={news} />
+          ) : (
+            <Notice look="warning" text={news} />
           )}
-          {update.needed && <Text style={textStyles.secondary}>{update.needed}</Text>}
+          {needed && <Text style={textStyles.secondary}>{t(needed)}</Text>}
         </>
       }
     >
-      <View style={styles.summary}>
-        <ComplaintSummary complaint={complaint} showOperator />
-      </View>
-      {choices.length > 0 && (
-        <Field
-          label="New status"
-          hint={isResolved(status) ? "Resolved is final. It cannot be changed afterwards." : null}
-        >
-          <ChoiceChips
-            label="New status"
-            options={choices.map(optionOf)}
-            value={status}
-            disabled={busy}
-            onChoose={update.choose}
-          />
-        </Field>
+      {complaint ? (
+        <>
+          <View style={styles.summary}>
+            <ComplaintSummary complaint={complaint} today={today} person={operatorText(complaint)} />
+          </View>
+          <DisputedDay {...reading} />
+          <NewestMessage {...reading} />
+          {choices.length > 0 ? decision : <UnsentWords id={id} />}
+          {hasWholeTimeline(complaint) && <Timeline {...reading} />}
+        </>
+      ) : (
+        <MissingComplaint {...reading} />
       )}
-      <TextField
-        label="Remark"
-        icon="chatbox-outline"
-        placeholder={isResolved(status) ? "Tell the operator how it was resolved" : "Optional"}
-        hint="The operator will read this."
-        limit={REMARK_MAX}
-        lines={2}
-        value={update.remark}
-        error={update.remarkProblem}
-        onChangeText={update.setRemark}
-      />
-      {!isGone && <StatusHistory complaint={complaint} {...update.history} />}
     </Sheet>
   );
 }
