@@ -4,7 +4,6 @@ import MissingComplaint from "../components/complaints/MissingComplaint";
 import NewestMessage from "../components/complaints/NewestMessage";
 import { useComplaint } from "../components/complaints/useComplaint";
 import Notice from "../components/ui/Notice";
-import OfflineNotice from "../components/ui/OfflineNotice";
 import Sheet from "../components/ui/Sheet";
 import TextField from "../components/ui/TextField";
 import { useForm } from "../components/ui/useForm";
@@ -38,16 +37,10 @@ export default function ReplyDialog({ route }) {
       submission={refusal || isGone ? { ...form.status, error: null } : form.status}
       action={{
         label: t("reply.send"),
-        busy: form.busy,
         disabled: !online || !complaint || Boolean(refusal),
         onPress: form.submit,
       }}
-      notes={
-        <>
-          <OfflineNotice />
-          <Notice text={refusal && t(refusal)} detail={t("reply.kept")} />
-        </>
-      }
+      notes={<Notice text={refusal && t(refusal)} detail={form.values.text ? t("reply.kept") : null} />}
     >
       {complaint ? (
         <>

@@ -6,6 +6,9 @@ import { describeBothApis, expectFields, expectRefusal } from "../support/bothAp
 
 const DRAFT = { type: "SALARY", description: " Overtime is missing " };
 
+let keys = 0;
+const newKey = () => `key-${++keys}`;
+
 describeBothApis({ real, standIn }, ({ api, signIn }) => {
   function list(query) {
     const today = dayOf(new Date());
@@ -21,7 +24,8 @@ describeBothApis({ real, standIn }, ({ api, signIn }) => {
     expect(first).toMatchObject({ description: "Overtime is missing", status: "PENDING" });
     expectFields(
       first,
-      "id operatorId operatorName operatorCode supervisorId type description status createdAt updatedAt resolvedAt",
+      "id operatorId operatorName operatorCode supervisorId type description status createdAt updatedAt resolvedAt " +
+ "reference supervisorName dueAt overdue confidential escalated aboutDate unread",
     );
     expect(await api.postComplaint(DRAFT, "a")).toEqual(first);
     await expectRefusal(api.postComplaint({ ...DRAFT, type: "OTHER" }, "a"), 409, "KEY_REUSED");
@@ -30,7 +34,7 @@ describeBothApis({ real, standIn }, ({ api, signIn }) => {
     const page = await list({ limit: 1 });
     expect(page).toMatchObject({ items: [second], olderUnresolved: 0, olderUnresolvedAt: null });
     expect(await list({ limit: 1, cursor: page.nextCursor })).toEqual({
-      ...{ items: [first], nextCursor: null },
+      ...{ items: [first], nextCursor: null, today: page.today },
       ...{ olderUnresolved: null, olderUnresolvedAt: null },
     });
     expect(await list({ from: shiftDay(dayOf(new Date()), 2) })).toMatchObject({
@@ -43,7 +47,7 @@ describeBothApis({ real, standIn }, ({ api, signIn }) => {
   test("moves a complaint on, for its own supervisor only", async () => {
     await signIn("E6");
     const { id, updatedAt } = await api.postComplaint(DRAFT, "a");
-    const change = (status, more) => api.postStatus(id, { status, remark: null, ...more });
+    const change = (status, more) => api.postStatus(id, { status, remark: null, ...more }, newKey());
     await expectRefusal(change("IN_PROGRESS"), 403, "WRONG_ROLE");
     await signIn("S2");
     await expectRefusal(api.getComplaint(id), 404, "NOT_FOUND");
@@ -57,8 +61,32 @@ describeBothApis({ real, standIn }, ({ api, signIn }) => {
     expect(complaint.updatedAt > updatedAt).toBe(true);
     const stale = change("ACKNOWLEDGED", { expectedStatus: "PENDING" });
     await expectRefusal(stale, 409, "STATUS_CONFLICT", { complaint });
+    const outrun = change("ACKNOWLEDGED", { expectedUpdatedAt: updatedAt });
+    await expectRefusal(outrun, 409, "STATUS_CONFLICT", { complaint });
     await change("RESOLVED", { remark: "Paid" });
     await expectRefusal(change("PENDING"), 409, "STATUS_CONFLICT");
     expect((await list({ status: "resolved" })).items.map((item) => item.id)).toEqual([id]);
+  });
+
+  test("a reply is news to the other side until they have read that far", async () => {
+    const unread = async () => (await list({ status: "unread", q: "test e4" })).items;
+    await signIn("E4");
+    await expectRefusal(api.postComplaint({ ...DRAFT, confidential: true }, "a"), 400, "NO_OFFICER");
+    const { id, reference, updatedAt: filedAt } = await api.postComplaint(DRAFT, "b");
+    await expectRefusal(api.postEscalation(id, "c"), 400, "NO_OFFICER");
+    const replied = await api.postNote(id, { text: " It was Monday " }, "d");
+    expectFields(replied.notes[0], "id text byUserId byName at");
+    expect(replied).toMatchObject({ unread: false, canEscalate: false, handOvers: [] });
+    expect(replied.notes).toMatchObject([{ text: "It was Monday", at: replied.updatedAt }]);
+
+    await signIn("S1");
+    await api.postRead(id, filedAt);
+    expect(await unread()).toMatchObject([{ id }]);
+    await api.postRead(id, replied.updatedAt);
+    expect(await unread()).toEqual([]);
+    const longAgo = { from: "2020-01-01", to: "2020-01-02", q: `#${reference}` };
+    expect((await list(longAgo)).items).toMatchObject([{ id, updatedAt: replied.updatedAt }]);
+    await api.postStatus(id, { status: "RESOLVED", remark: "Paid" }, newKey());
+    await expectRefusal(api.postNote(id, { text: "Late" }, newKey()), 409, "STATUS_CONFLICT");
   });
 });

@@ -11,7 +11,7 @@ export default function NewestMessage({ complaint, error, onRetry }) {
   return (
     event && (
       <Field label={t("timeline.newest")}>
-        <TimelineEntry event={event} />
+        <TimelineEntry event={event} role="none" />
       </Field>
     )
   );

@@ -15,7 +15,6 @@ export default function Timeline({ complaint, error, onRetry }) {
         {events.map((event, index) => (
           <TimelineEntry
             key={event.id}
-            role="listitem"
             event={event}
             leadsOn={index < events.length - 1}
           />

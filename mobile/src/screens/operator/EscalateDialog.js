@@ -1,6 +1,5 @@
 import { Text } from "react-native";
 
-import OfflineNotice from "../../components/ui/OfflineNotice";
 import Sheet from "../../components/ui/Sheet";
 import { textStyles } from "../../constants/textStyles";
 import { escalation } from "../../store/complaintWrites";
@@ -19,11 +18,9 @@ export default function EscalateDialog({ route }) {
       submission={submission}
       action={{
         label: t("reply.send"),
-        busy: submission.busy,
         disabled: !online,
         onPress: () => submission.submit({ id }),
       }}
-      notes={<OfflineNotice />}
     >
       <Text style={textStyles.body}>{t("escalation.explanation")}</Text>
     </Sheet>

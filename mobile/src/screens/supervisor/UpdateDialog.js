@@ -12,7 +12,6 @@ import { useStatusUpdate } from "../../components/complaints/useStatusUpdate";
 import ChoiceChips from "../../components/ui/ChoiceChips";
 import Field from "../../components/ui/Field";
 import Notice from "../../components/ui/Notice";
-import OfflineNotice from "../../components/ui/OfflineNotice";
 import Sheet from "../../components/ui/Sheet";
 import TextField from "../../components/ui/TextField";
 import { COMPLAINT_STATUS_LOOK } from "../../constants/complaintLooks";
@@ -72,10 +71,9 @@ export default function UpdateDialog({ route }) {
       title={t("update.title")}
       tall
       submission={submission}
-      action={{ label: t("common.save"), busy, disabled: !update.canSave, onPress: update.save }}
+      action={{ label: t("common.save"), disabled: !update.canSave, onPress: update.save }}
       notes={
         <>
-          <OfflineNotice />
           {update.wasNotSaved ? (
             <Notice text={t("update.notSaved")} detail={news} />
           ) : (
