@@ -11,7 +11,8 @@ import { chooseRange, rangeOn, useFilters } from "../store/filters";
 import { formatMonthName } from "../utils/format";
 import { t } from "../utils/text";
 
-const monthsOf = (year) => Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index));
+const monthsOf = (year) =>
+  Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index));
 
 const yearOf = (day) => Number(day.slice(0, 4));
 

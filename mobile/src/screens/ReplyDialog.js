@@ -40,7 +40,9 @@ export default function ReplyDialog({ route }) {
         disabled: !online || !complaint || Boolean(refusal),
         onPress: form.submit,
       }}
-      notes={<Notice text={refusal && t(refusal)} detail={form.values.text ? t("reply.kept") : null} />}
+      notes={
+        <Notice text={refusal && t(refusal)} detail={form.values.text ? t("reply.kept") : null} />
+      }
     >
       {complaint ? (
         <>

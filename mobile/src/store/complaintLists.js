@@ -75,4 +75,5 @@ export const complaintList = defineResource({
   paging: true,
   records: complaints,
   belongs,
+  startsFromKnown: true,
 });

@@ -25,7 +25,7 @@ describeBothApis({ real, standIn }, ({ api, signIn }) => {
     expectFields(
       first,
       "id operatorId operatorName operatorCode supervisorId type description status createdAt updatedAt resolvedAt " +
- "reference supervisorName dueAt overdue confidential escalated aboutDate unread",
+        "reference supervisorName dueAt overdue confidential escalated aboutDate unread",
     );
     expect(await api.postComplaint(DRAFT, "a")).toEqual(first);
     await expectRefusal(api.postComplaint({ ...DRAFT, type: "OTHER" }, "a"), 409, "KEY_REUSED");
@@ -47,7 +47,8 @@ describeBothApis({ real, standIn }, ({ api, signIn }) => {
   test("moves a complaint on, for its own supervisor only", async () => {
     await signIn("E6");
     const { id, updatedAt } = await api.postComplaint(DRAFT, "a");
-    const change = (status, more) => api.postStatus(id, { status, remark: null, ...more }, newKey());
+    const change = (status, more) =>
+      api.postStatus(id, { status, remark: null, ...more }, newKey());
     await expectRefusal(change("IN_PROGRESS"), 403, "WRONG_ROLE");
     await signIn("S2");
     await expectRefusal(api.getComplaint(id), 404, "NOT_FOUND");
@@ -71,7 +72,11 @@ describeBothApis({ real, standIn }, ({ api, signIn }) => {
   test("a reply is news to the other side until they have read that far", async () => {
     const unread = async () => (await list({ status: "unread", q: "test e4" })).items;
     await signIn("E4");
-    await expectRefusal(api.postComplaint({ ...DRAFT, confidential: true }, "a"), 400, "NO_OFFICER");
+    await expectRefusal(
+      api.postComplaint({ ...DRAFT, confidential: true }, "a"),
+      400,
+      "NO_OFFICER",
+    );
     const { id, reference, updatedAt: filedAt } = await api.postComplaint(DRAFT, "b");
     await expectRefusal(api.postEscalation(id, "c"), 400, "NO_OFFICER");
     const replied = await api.postNote(id, { text: " It was Monday " }, "d");

@@ -58,7 +58,8 @@ export default {
   "filing.aboutDayHint": "Optional. Its hours are shown with the complaint.",
   "filing.removeDay": "Remove the day",
   "filing.toSupervisor": "{name}, your supervisor, will read this.",
-  "filing.toOfficer": "{name}, the grievance officer, will read this. Your supervisor will not see it.",
+  "filing.toOfficer":
+    "{name}, the grievance officer, will read this. Your supervisor will not see it.",
   "filing.useOfficer": "Send to the grievance officer instead",
   "filing.followUp": "I am not satisfied with the answer to {reference}.",
   "filing.keepDraft": "Keep this one",
@@ -88,6 +89,7 @@ export default {
   "reply.saved": "Reply sent",
 
   "escalation.title": "Send to the officer",
-  "escalation.explanation": "The grievance officer will take over this complaint and read all of it. Your supervisor will no longer see it. This cannot be undone.",
+  "escalation.explanation":
+    "The grievance officer will take over this complaint and read all of it. Your supervisor will no longer see it. This cannot be undone.",
   "escalation.saved": "Sent to the grievance officer",
 };

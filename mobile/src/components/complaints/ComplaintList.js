@@ -43,7 +43,9 @@ export default function ComplaintList({ list, search = "", above, lead, ...page 
         }
         empty={{
           icon: params.q ? "search-outline" : "file-tray-outline",
-          title: t(params.q || ignoresDates(params.status) ? "filter.noneFound" : "filter.noneInPeriod"),
+          title: t(
+            params.q || ignoresDates(params.status) ? "filter.noneFound" : "filter.noneInPeriod",
+          ),
           detail: t("filter.tryOthers"),
         }}
         renderItem={(complaint) => (

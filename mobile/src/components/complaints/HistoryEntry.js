@@ -9,7 +9,16 @@ import { t } from "../../utils/text";
 import Icon from "../ui/Icon";
 
 /** One step of a history. `leadsOn` draws the line to the next. */
-export default function HistoryEntry({ title, icon, tone, by, at, remark, leadsOn, role = "listitem" }) {
+export default function HistoryEntry({
+  title,
+  icon,
+  tone,
+  by,
+  at,
+  remark,
+  leadsOn,
+  role = "listitem",
+}) {
   const when = formatDateTime(at);
   return (
     <View role={role} style={styles.entry}>

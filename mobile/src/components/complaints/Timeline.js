@@ -13,11 +13,7 @@ export default function Timeline({ complaint, error, onRetry }) {
     <Field label={t("timeline.title")}>
       <View role="list" aria-label={t("timeline.title")}>
         {events.map((event, index) => (
-          <TimelineEntry
-            key={event.id}
-            event={event}
-            leadsOn={index < events.length - 1}
-          />
+          <TimelineEntry key={event.id} event={event} leadsOn={index < events.length - 1} />
         ))}
       </View>
       {!hasWholeTimeline(complaint) && <TimelineBehind error={error} onRetry={onRetry} />}

@@ -6,5 +6,14 @@ import HistoryEntry from "./HistoryEntry";
 export default function TimelineEntry({ event, ...entry }) {
   const { kind, to, byName, at, text } = event;
   const look = EVENT_LOOK[kind] ?? lookOf(COMPLAINT_STATUS_LOOK, to);
-  return <HistoryEntry title={eventTitle(event)} by={byName} at={at} remark={text} {...look} {...entry} />;
+  return (
+    <HistoryEntry
+      title={eventTitle(event)}
+      by={byName}
+      at={at}
+      remark={text}
+      {...look}
+      {...entry}
+    />
+  );
 }

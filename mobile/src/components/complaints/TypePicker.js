@@ -25,7 +25,12 @@ export default function TypePicker({ value, error, onChangeText }) {
           {/* Without this row the picker would show the first type as if it were chosen. */}
           <Picker.Item label={t("picker.select")} value="" color={palette.muted} />
           {COMPLAINT_TYPES.map((type) => (
-            <Picker.Item key={type} label={t(`complaintType.${type}`)} value={type} color={palette.text} />
+            <Picker.Item
+              key={type}
+              label={t(`complaintType.${type}`)}
+              value={type}
+              color={palette.text}
+            />
           ))}
         </Picker>
       </View>

@@ -86,7 +86,11 @@ export default function UpdateDialog({ route }) {
       {complaint ? (
         <>
           <View style={styles.summary}>
-            <ComplaintSummary complaint={complaint} today={today} person={operatorText(complaint)} />
+            <ComplaintSummary
+              complaint={complaint}
+              today={today}
+              person={operatorText(complaint)}
+            />
           </View>
           <DisputedDay {...reading} />
           <NewestMessage {...reading} />

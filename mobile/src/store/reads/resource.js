@@ -46,7 +46,8 @@ async function runRequest(key, kind, load, keep) {
  * - `staleOn` lists its topics; `refreshEveryMs` also refreshes it while it is on screen.
  * - `offline` is true, false, "pinned" to outlast other answers, or a function of `params`.
  * - `records` keeps the answer, the record `params.id`, with its other copies. With `paging` it
- *   keeps the items, and `belongs(record, params, wasListed)` places those heard of later.
+ *   keeps the items, and `belongs(record, params, wasListed)` places those heard of elsewhere.
+ *   With `startsFromKnown`, those make up the list until it has an answer of its own.
  */
 export function defineResource(declaration) {
   const { name, fetch, paging, refreshEveryMs } = declaration;
@@ -57,7 +58,7 @@ export function defineResource(declaration) {
   function keep(params, value, stamp, combine) {
     const key = keyFor(params);
     const state = getState();
-    const { records, ...stored } = shape.store(value, params, state.records, stamp);
+    const { records: learnt, ...stored } = shape.store(value, params, state.records, stamp);
     const answer = combine?.(state.answers[key], stored) ?? {
       ...stored,
       resource: name,
@@ -65,6 +66,7 @@ export function defineResource(declaration) {
       fetchedAt: Date.now(),
       offline: typeof offline === "function" ? offline(params) : offline,
     };
+    const records = shape.withoutMissing?.(answer, params, learnt) ?? learnt;
     const answers = { ...state.answers, [key]: answer };
     setState(bounded({ ...state, answers, records }, (each) => watched.has(each)));
   }
