@@ -6,16 +6,19 @@ import { standIn } from "./standIns/api";
 import {
   addTeam,
   button,
+  comeToFront,
   DESCRIPTION,
   doubleTap,
   draftComplaint,
   field,
   fill,
+  launch,
   launchAs,
   openTab,
   see,
   seeNo,
   setConnected,
+  signIn,
   tap,
 } from "./support/app";
 
@@ -38,6 +41,7 @@ test("the picker has an empty row and then the six types", () => {
 
 test.each([
   ["  😀😀😀😀😀  ", "5/1000", "Description must be at least 10 characters"],
+  ["\u200B".repeat(10), "10/1000", "Description is required"],
   ["x".repeat(1001), "1001/1000", "Description must be at most 1000 characters"],
 ])("the counter counts as the server does (%#)", async (text, counter, error) => {
   fill({ Description: text });
@@ -49,7 +53,7 @@ test.each([
 
 test("offline, Submit is disabled under a banner", async () => {
   await setConnected(false);
-  see("You are offline. Connect to submit a complaint.");
+  see("You are offline. Connect to send this.");
   expect(button("Submit")).toBeDisabled();
 });
 
@@ -61,15 +65,65 @@ test("a double tap files once, and the complaint is listed even offline", async 
   see(DESCRIPTION);
 });
 
-test("a failed submit keeps the draft, and a retry files it once", async () => {
-  standIn.upset("postComplaint", { loseAnswer: true }, { loseAnswer: true });
+test("a draft outlasts a restart and the end of a session", async () => {
+  await launch();
+  await openTab("New Complaint");
+  standIn.backend.endSessions(operator);
   await tap("Submit");
-  see("No connection");
-  seeNo("Complaint submitted");
-  expect(field("Description")).toHaveDisplayValue(DESCRIPTION);
+  see("Session expired");
+  await signIn(operator);
+  await openTab("New Complaint");
   await tap("Submit");
-  see("Complaint submitted");
-  expect(standIn.backend.complaints).toHaveLength(1);
+  expect(standIn.backend.complaints).toMatchObject([{ type: "SALARY", description: DESCRIPTION }]);
+});
+
+describe("A complaint that is saved, with all its answers lost,", () => {
+  const EARLIER = "Your earlier complaint got through";
+  const loseLookUp = () => standIn.upset("getSubmission", { loseAnswer: true });
+
+  beforeEach(async () => {
+    standIn.upset("postComplaint", { loseAnswer: true });
+    loseLookUp();
+    await tap("Submit");
+    see(/^Not known yet/);
+    expect(field("Description")).toHaveDisplayValue(DESCRIPTION);
+  });
+
+  function expectOneComplaint(words, description) {
+    see(words);
+    expect(field("Description")).toHaveDisplayValue(description);
+    expect(standIn.backend.complaints).toHaveLength(1);
+  }
+
+  test("becomes a success by itself", async () => {
+    await comeToFront();
+    expectOneComplaint("Complaint submitted", "");
+    expect(keysSent()).toHaveLength(1);
+  });
+
+  test("is not filed again for a full stop", async () => {
+    fill({ Description: `${DESCRIPTION}.` });
+    await tap("Submit");
+    expectOneComplaint(EARLIER, "");
+  });
+
+  test("nor when it is typed again after a restart", async () => {
+    loseLookUp();
+    await launch();
+    await draftComplaint("SALARY", DESCRIPTION.toLowerCase());
+    await tap("Submit");
+    expectOneComplaint(EARLIER, "");
+  });
+
+  test("does not swallow another complaint that was typed over it", async () => {
+    await draftComplaint("CONVEYANCE", "The bus was late again");
+    await tap("Submit");
+    expectOneComplaint(EARLIER, "The bus was late again");
+    see("What is here now is different, and has not been sent.");
+    await tap("Submit");
+    see("Complaint submitted");
+    expect(standIn.backend.complaints).toHaveLength(2);
+  });
 });
 
 test("a changed draft gets a new key, and so does the same complaint made again", async () => {
