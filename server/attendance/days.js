@@ -158,8 +158,3 @@ export function nextChangeAt(person, current, now) {
     .sort((first, second) => first - second)
     .find((instant) => currentDateAt(person, instant) !== current);
 }
-
-// Until people/plan.js reads the current day itself.
-export const isCheckedIn = async (executor, userId) =>
-  (await (await import("./currentDay.js")).findCurrentDay(executor, userId, Date.now())).state ===
-  DAY_STATE.IN_PROGRESS;

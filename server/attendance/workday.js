@@ -36,7 +36,3 @@ export function workdayAt(hours, instant) {
   latestByHours.set(key, workday);
   return workday;
 }
-
-// Until people/sites.js has gone.
-export const DEFAULT_CLOSING_TIME = "23:59";
-export { isClockTime as isClosingTime } from "#rules";
