@@ -1,7 +1,5 @@
-import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import App from "../App";
 import { device, setAppState } from "./fakes/device";
 import { cameraResult } from "./fakes/imagePicker";
 import { standIn } from "./standIns/api";
@@ -9,10 +7,10 @@ import {
   addTeam,
   DAY,
   fromMenu,
-  happen,
   launch,
   launchAs,
   MINUTE,
+  rebuildScreens,
   see,
   seeNo,
   signIn,
@@ -101,11 +99,10 @@ if (Platform.OS === "android") {
       await finishCheckIn();
     });
 
-    // The screens are built again, but the process and the picker's flag live on.
     test("after only the Activity was destroyed", async () => {
       await openCameraForGood();
       setAppState("active");
-      await happen(() => screen.rerender(<App key="rebuilt" />));
+      await rebuildScreens();
       see(RESTARTED);
       expect(device.cameraIsOpen).toBe(true);
     });

@@ -56,6 +56,9 @@ export async function launch() {
   await wait();
 }
 
+/** What Android does on losing the Activity alone: the process, and the picker in it, live on. */
+export const rebuildScreens = () => happen(() => rendered.rerender(<App key="rebuilt" />));
+
 export const button = (name) => screen.getByRole("button", { name });
 export const field = (label) => screen.getByLabelText(label);
 export const cards = () => screen.queryAllByTestId("complaint-card");
