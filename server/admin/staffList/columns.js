@@ -10,13 +10,16 @@ import { answerReader, EMPLOYED, LEFT, readStatus } from "./statuses.js";
 
 export const NAME_PARTS = ["firstName", "middleName", "lastName"];
 
+// No shift, date or status is longer.
+const READABLE_MAX = 200;
+
 export const SAVE_AS = `In the spreadsheet, choose Save As, then .xlsx or "CSV UTF-8"`;
 
 /** What offices write in a cell that has nothing to say. */
 export const isBlank = (text) => /^([-–—]*|n\/?a|null)$/i.test(text);
 
 /** The form in which the readers below take a cell. */
-export const tidy = (text) => plainDigits(text).toLowerCase().replace(/\s+/g, " ").trim();
+const tidy = (text) => plainDigits(text).toLowerCase().replace(/\s+/g, " ").trim();
 
 function readGrace(text) {
   // A workbook holds 0:10 as a time on the day from which it counts.
@@ -55,8 +58,9 @@ function toColumn(heading, at, rows) {
   const cells = [...new Set(rows.map((row) => row.cells[at]?.trim() ?? ""))].filter(
     (cell) => !isBlank(cell),
   );
-  const { read, ...reader } = READER_BY_KIND[kind](cells.map(tidy));
-  const values = new Map(cells.map((cell) => [cell, read(tidy(cell))]));
+  const texts = cells.map((cell) => (cell.length > READABLE_MAX ? "" : tidy(cell)));
+  const { read, ...reader } = READER_BY_KIND[kind](texts);
+  const values = new Map(cells.map((cell, index) => [cell, read(texts[index])]));
   if ([...values.values()].some(({ length }) => length > 0))
     return { ...column, ...reader, values };
   return { ...column, field: undefined, unreadable: cells[0] };

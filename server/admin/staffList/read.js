@@ -65,9 +65,9 @@ function toRequest({ cells, line, isMisshapen }, columns) {
     request.name = [firstName, middleName, lastName].filter(Boolean).join(" ");
   }
   if (status === LEFT) {
-    Object.assign(request, { active: false, lastDay });
+    Object.assign(request, { active: false }, lastDay && { lastDay });
     // Offices clear a leaver's details, and a lookup of their supervisor may fail.
-    for (const field of REQUIRED) request[field] ||= undefined;
+    for (const field of REQUIRED) if (!request[field]) delete request[field];
     problems.delete("supervisorCode");
   } else {
     problems.delete("lastDay");

@@ -1,14 +1,11 @@
 import assert from "node:assert/strict";
-import { writeFileSync } from "node:fs";
-import path from "node:path";
 import { test } from "node:test";
 import { gzipSync } from "node:zlib";
 import { stringify } from "csv-stringify/sync";
 import fc from "fast-check";
 import { PlainError } from "../../errors.js";
-import { temporaryDir } from "../../testing/databases.js";
 import { STAFF_HEADER as HEADER } from "../testing/oag.js";
-import { readStaffList } from "./read.js";
+import { readListOf } from "../testing/staffList.js";
 
 const STAFF_COLUMNS = HEADER.split(",");
 
@@ -21,11 +18,7 @@ const ROW = "7,Test Operator,operator,Crane,Yard,S1";
 const saved = (options, headings = STAFF_COLUMNS) => stringify([headings, ...PEOPLE], options);
 const cellsOf = (rows) => rows.map((row) => STAFF_COLUMNS.map((column) => row[column] ?? ""));
 
-async function read(t, content) {
-  const file = path.join(temporaryDir(t), "staff.csv");
-  writeFileSync(file, content);
-  return (await readStaffList(file)).rows;
-}
+const read = async (t, content) => (await readListOf(t, content)).rows;
 
 const READABLE = {
   commas: saved(),

@@ -7,7 +7,7 @@ const TIMES = String.raw`${TIME} ?(?:[-–—−~]|to|till|until) ?${TIME}`;
 // A name may stand before or after the times, set apart by brackets or a colon.
 const NAME = String.raw`[a-z][a-z\d .-]*`;
 const SHIFT = new RegExp(
-  `^(?:${NAME}(?:\\(|: ?)|[a-z][a-z .-]* )?${TIMES}\\)?(?: ?\\(${NAME}\\))?$`,
+  `^(?:${NAME}(?:\\(|: )|[a-z][a-z .-]*[ :])?${TIMES}\\)?(?: ?\\(${NAME}\\))?$`,
 );
 
 const clockTime = (hour, minutes = "00") => `${String(hour % 24).padStart(2, "0")}:${minutes}`;

@@ -66,8 +66,9 @@ function spellsAskedFor({ request, person, day }, wasActive) {
     };
   }
   if (from <= to) return { spells: spells.with(-1, { from, to }) };
-  // Disabled before their first day came.
-  if (!lastDay && wasActive) return { spells: spells.slice(0, -1) };
+  // Disabled before their first day came, or listed as gone before their account was even made.
+  const neverWorked = lastDay ? request.line && !joined && from === person.createdOn : wasActive;
+  if (neverWorked) return { spells: spells.slice(0, -1) };
   return { problem: `The last day, ${to}, would be before the day of joining, ${from}` };
 }
 
