@@ -1,7 +1,7 @@
 import { MARK } from "@oag/rules";
 
 /** In the order in which a supervisor needs them. */
-export const TEAM_GROUPS = ["MISSING", "UNSETTLED", "DUE", "AT_WORK", "DONE", "AWAY"];
+const TEAM_GROUPS = ["MISSING", "UNSETTLED", "DUE", "AT_WORK", "DONE", "AWAY"];
 
 const GROUP_OF_MARK = {
   [MARK.ABSENT]: "MISSING",
@@ -29,7 +29,7 @@ export const countGroups = (members) =>
 
 const folded = (text) => text.normalize("NFKC").toLowerCase();
 
-const rankOf = (member) => TEAM_GROUPS.indexOf(groupOf(member));
+const rankOf = (member) => [...TEAM_GROUPS, undefined].indexOf(groupOf(member));
 
 /** Those in `group`, if one is given, whose name or code holds `search`. The missing come first. */
 export function findMembers(members, { group, search }) {
