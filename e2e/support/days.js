@@ -31,13 +31,6 @@ export async function recordDay(db, { id: userId, siteId }, date, times, changes
   });
 }
 
-/** From Attendance to a date of last month. */
-export async function openDayOfLastMonth(phone, date) {
-  await phone.tap("See the month");
-  await phone.tap("Previous month");
-  await openCalendarDay(phone, date);
-}
-
 export async function openCalendarDay(phone, date) {
   const [day, month] = [{ day: "numeric" }, { month: "short" }].map((part) =>
     new Date(date).toLocaleDateString("en-GB", { ...part, timeZone: "UTC" }),
