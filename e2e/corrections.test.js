@@ -80,7 +80,9 @@ describeInChromium("Corrections in Chromium", (app) => {
 
   test("an approval whose answer is lost still ends in success", async (t) => {
     const { operator, supervisor } = await addTeam();
-    await accepted(app.api.correct(operator, { date: dateOf(10), kind: "LEAVE", reason: "Unwell" }));
+    await accepted(
+      app.api.correct(operator, { date: dateOf(10), kind: "LEAVE", reason: "Unwell" }),
+    );
     const desk = await app.signedIn(t, supervisor);
     await openRequests(desk);
     await requestCards(desk).click();

@@ -44,10 +44,11 @@ describeInChromium("Days in Chromium", (app) => {
     const tile = (name) => phone.page.getByRole("checkbox", { name });
     await phone.openTab("Team");
     await photosDrawn(phone, 1);
-    assert.deepEqual(
-      await tile().evaluateAll((tiles) => tiles.map(({ ariaLabel }) => ariaLabel)),
-      ["Missing: 1", "Due later: 1", "At work: 1"],
-    );
+    assert.deepEqual(await tile().evaluateAll((tiles) => tiles.map(({ ariaLabel }) => ariaLabel)), [
+      "Missing: 1",
+      "Due later: 1",
+      "At work: 1",
+    ]);
     await tile("Missing").click();
     await phone.seeNo("Operator 03");
     assert.match(await wordsOf(members), /Operator 02/);

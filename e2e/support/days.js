@@ -35,6 +35,8 @@ export async function openCalendarDay(phone, date) {
   const [day, month] = [{ day: "numeric" }, { month: "short" }].map((part) =>
     new Date(date).toLocaleDateString("en-GB", { ...part, timeZone: "UTC" }),
   );
-  await phone.page.getByRole("button", { name: new RegExp(`day,? ${day} ${month} \\d{4}`) }).click();
+  await phone.page
+    .getByRole("button", { name: new RegExp(`day,? ${day} ${month} \\d{4}`) })
+    .click();
   await phone.page.getByTestId("day-count").waitFor();
 }

@@ -5,9 +5,11 @@ import { formatDay } from "./format";
 const { WORKED, NOT_WORKED, LEAVE } = CORRECTION_KIND;
 
 /** Why the server would refuse this kind of correction on `day` just now; null if it would not. */
-export function correctionBar({ date, today, state, locked, pendingCorrection }, kind) {
+export function correctionBar({ date, today, state, locked, pendingCorrection }, kind, role) {
   if (locked) return message("month.locked");
-  if (pendingCorrection) return message("correction.anotherPending", { date: formatDay(date) });
+  if (pendingCorrection && role === ROLE.OPERATOR) {
+    return message("correction.anotherPending", { date: formatDay(date) });
+  }
   const isAtWork = date === today && state === DAY_STATE.IN_PROGRESS;
   return isAtWork && kind !== LEAVE ? message("correction.inProgress") : null;
 }
@@ -21,5 +23,5 @@ export function kindsOffered(day, role) {
     [LEAVE]: !leave && day.periods.length === 0 && (day.mark !== null || day.date > day.today),
     [NOT_WORKED]: role === ROLE.SUPERVISOR && punchesCount,
   };
-  return Object.keys(isUseful).filter((kind) => isUseful[kind] && !correctionBar(day, kind));
+  return Object.keys(isUseful).filter((kind) => isUseful[kind] && !correctionBar(day, kind, role));
 }

@@ -27,7 +27,7 @@ export default function CorrectionForm({ day, kind, leavingAt }) {
   const scroller = useRef(null);
   const isLeave = kind === CORRECTION_KIND.LEAVE;
   // Leave may be moved to other dates, of which this day says nothing.
-  const bar = !isLeave && !form.status.saved && correctionBar(day, kind);
+  const bar = !isLeave && !form.status.saved && correctionBar(day, kind, role);
   const punched = punchedPeriod(day);
 
   // A message must be seen, wherever the sheet was scrolled to.

@@ -16,7 +16,7 @@ export default function DayActions({ day }) {
   const { role, isSupervisor, userIdOf } = useViewer();
   const { date } = day;
   const userId = userIdOf(day.user);
-  const bar = correctionBar(day, CORRECTION_KIND.WORKED);
+  const bar = correctionBar(day, CORRECTION_KIND.WORKED, role);
 
   return (
     <View style={styles.actions}>
