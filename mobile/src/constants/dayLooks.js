@@ -1,15 +1,16 @@
 import { tones } from "./palette";
 
+// The shapes differ too, since the calendar shows them small and without words.
 export const MARK_LOOK = {
   PRESENT: { tone: tones.green, icon: "checkmark-circle" },
   AT_WORK: { tone: tones.blue, icon: "sync" },
-  UNSETTLED: { tone: tones.orange, icon: "alert-circle" },
+  UNSETTLED: { tone: tones.orange, icon: "warning" },
   HOLIDAY: { tone: tones.teal, icon: "sunny" },
   OFF: { tone: tones.slate, icon: "home" },
   LEAVE: { tone: tones.violet, icon: "airplane" },
   EXPECTED: { tone: tones.slate, icon: "time" },
   NO_RECORD: { tone: tones.slate, icon: "remove" },
-  ABSENT: { tone: tones.red, icon: "close-circle" },
+  ABSENT: { tone: tones.red, icon: "close" },
 };
 
 export const TEAM_GROUP_LOOK = {

@@ -20,7 +20,7 @@ export function kindsOffered(day, role) {
   const punchesCount = Boolean(day.checkIn) && times?.kind !== NOT_WORKED;
   const isUseful = {
     [WORKED]: day.date <= day.today && day.mark !== null,
-    [LEAVE]: !leave && day.periods.length === 0 && (day.mark !== null || day.date > day.today),
+    [LEAVE]: !leave && (day.mark !== null || day.date > day.today),
     [NOT_WORKED]: role === ROLE.SUPERVISOR && punchesCount,
   };
   return Object.keys(isUseful).filter((kind) => isUseful[kind] && !correctionBar(day, kind, role));

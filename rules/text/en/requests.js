@@ -1,5 +1,5 @@
 export default {
-  "correctionKind.WORKED": "Corrected times",
+  "correctionKind.WORKED": "Times worked",
   "correctionKind.NOT_WORKED": "Punches do not count",
   "correctionKind.LEAVE": "Leave",
 
@@ -50,6 +50,7 @@ export default {
   "request.noneDetail": "Requests for corrections and leave appear here.",
   "request.recorded": "Recorded",
   "request.asked": "Asked",
+  "request.firstDay": "The hours and punches here are those of the first day.",
   "request.countsNow": "Counts now",
   "request.ifApproved": "If approved",
   "request.more": "{time} more",

@@ -13,7 +13,7 @@ import CorrectionSummary from "./CorrectionSummary";
 /** Opens its request. It ends with the latest remark, or `inFull` with the whole history. */
 export default function CorrectionCard({ correction, showPerson = false, inFull = false }) {
   const { navigate } = useNavigation();
-  const { periods, reason, history } = correction;
+  const { date, periods, reason, history } = correction;
   const latest = history.at(-1);
 
   return (
@@ -23,7 +23,7 @@ export default function CorrectionCard({ correction, showPerson = false, inFull 
       style={[surfaces.outlined, styles.card]}
     >
       <CorrectionSummary correction={correction} showPerson={showPerson} />
-      {periods?.length > 0 && <Periods periods={periods} />}
+      {periods?.length > 0 && <Periods date={date} periods={periods} />}
       <Text numberOfLines={inFull ? undefined : 2} style={textStyles.secondary}>
         {reason}
       </Text>

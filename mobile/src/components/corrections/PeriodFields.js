@@ -63,7 +63,7 @@ export default function PeriodFields({ day, value: entries, error, onChangeText:
       ))}
       <Button
         small
-        look="quiet"
+        look="soft"
         icon={canAdd ? "add" : "remove"}
         label={t(canAdd ? "correct.addPeriod" : "correct.removePeriod")}
         onPress={() => onChange(canAdd ? [...entries, emptyEntry(day.date)] : entries.slice(0, 1))}

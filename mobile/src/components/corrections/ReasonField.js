@@ -2,6 +2,7 @@ import { CORRECTION_KIND, REASON_MAX } from "@oag/rules";
 
 import { t } from "../../utils/text";
 import ChoiceChips from "../ui/ChoiceChips";
+import Field from "../ui/Field";
 import TextField from "../ui/TextField";
 
 const USUAL = {
@@ -15,12 +16,15 @@ export default function ReasonField({ kind, ...field }) {
   return (
     <>
       {usual && (
-        <ChoiceChips
-          label={t("correct.usualReasons")}
-          options={usual}
-          value={field.value}
-          onChoose={field.onChangeText}
-        />
+        <Field label={t("correct.usualReasons")}>
+          {" "}
+          <ChoiceChips
+            label={t("correct.usualReasons")}
+            options={usual}
+            value={field.value}
+            onChoose={field.onChangeText}
+          />
+        </Field>
       )}
       <TextField
         label={t("correct.reason")}

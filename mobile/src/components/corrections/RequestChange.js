@@ -1,4 +1,4 @@
-import { CORRECTION_KIND, CORRECTION_STATUS, daysBetween, previewDay } from "@oag/rules";
+import { CORRECTION_KINDS, CORRECTION_STATUS, daysBetween, previewDay } from "@oag/rules";
 import { StyleSheet, Text, View } from "react-native";
 
 import { corners, space } from "../../constants/metrics";
@@ -11,7 +11,7 @@ import Periods from "../days/Periods";
 import CountedAs from "./CountedAs";
 
 function askedOf({ kind, periods, date, lastDate }) {
-  if (periods?.length > 0) return <Periods periods={periods} />;
+  if (periods?.length > 0) return <Periods date={date} periods={periods} />;
   const count = daysBetween(date, lastDate) + 1;
   return (
     <>
@@ -21,50 +21,44 @@ function askedOf({ kind, periods, date, lastDate }) {
   );
 }
 
+function differenceText(before, after) {
+  if (!before || before === after) return null;
+  const time = formatMinutes(Math.abs(after - before));
+  return t(after > before ? "request.more" : "request.less", { time });
+}
+
 /** What was recorded on `day` beside what is asked, and what approving would do to its hours. */
 export default function RequestChange({ day, correction }) {
+  const { status, kind, date, lastDate } = correction;
   const punched = punchedPeriod(day);
-  const canPreview =
-    correction.status === CORRECTION_STATUS.PENDING && correction.kind in CORRECTION_KIND;
-  const next = canPreview && previewDay(day, correction);
-  const gain = next ? next.minutesWorked - (day.minutesWorked ?? 0) : 0;
-  const cell = (label, content) => (
-    <View accessible testID={label} style={styles.cell}>
+  const canPreview = status === CORRECTION_STATUS.PENDING && CORRECTION_KINDS.includes(kind);
+  const next = canPreview ? previewDay(day, correction) : null;
+  const difference = next && differenceText(day.minutesWorked, next.minutesWorked);
+
+  const recorded = punched ? (
+    <Periods date={date} periods={[punched]} />
+  ) : (
+    <Text style={textStyles.strong}>{t("day.noPunches")}</Text>
+  );
+  const cell = (label, style, content, note) => (
+    <View accessible testID={label} style={[styles.cell, style]}>
       <Text style={textStyles.fieldLabel}>{t(label)}</Text>
       {content}
+      {note && <Text style={textStyles.secondary}>{note}</Text>}
     </View>
   );
 
   return (
     <View style={styles.table}>
       <View style={styles.row}>
-        {cell(
-          "request.recorded",
-          punched ? (
-            <Periods periods={[punched]} />
-          ) : (
-            <Text style={textStyles.strong}>{t("day.noPunches")}</Text>
-          ),
-        )}
-        {cell("request.asked", askedOf(correction))}
+        {cell("request.recorded", styles.half, recorded)}
+        {cell("request.asked", styles.half, askedOf(correction))}
       </View>
-      <View style={[styles.row, styles.lower]}>
-        {day.mark && cell("request.countsNow", <CountedAs count={day} />)}
-        {next &&
-          cell(
-            "request.ifApproved",
-            <>
-              <CountedAs count={next} />
-              {gain !== 0 && (
-                <Text style={textStyles.secondary}>
-                  {t(gain > 0 ? "request.more" : "request.less", {
-                    time: formatMinutes(Math.abs(gain)),
-                  })}
-                </Text>
-              )}
-            </>,
-          )}
-      </View>
+      {day.mark && cell("request.countsNow", styles.lower, <CountedAs count={day} />)}
+      {next && cell("request.ifApproved", styles.lower, <CountedAs count={next} />, difference)}
+      {date !== lastDate && (
+        <Text style={[textStyles.caption, styles.cell]}>{t("request.firstDay")}</Text>
+      )}
     </View>
   );
 }
@@ -72,6 +66,7 @@ export default function RequestChange({ day, correction }) {
 const styles = StyleSheet.create({
   table: { borderColor: palette.border, borderRadius: corners.listCard, borderWidth: 1 },
   row: { flexDirection: "row" },
+  cell: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
+  half: { flex: 1 },
   lower: { borderTopColor: palette.border, borderTopWidth: 1 },
-  cell: { flex: 1, gap: space.xs, padding: space.md },
 });

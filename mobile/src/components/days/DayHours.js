@@ -15,7 +15,11 @@ export default function DayHours({ day, large = false, lead }) {
     <View style={styles.hours}>
       {periods.length > 0 && (
         <View style={[surfaces.titleRow, styles.times]}>
-          <Periods periods={periods} style={large ? textStyles.display : textStyles.strong} />
+          <Periods
+            date={day.date}
+            periods={periods}
+            style={large ? textStyles.display : textStyles.strong}
+          />
           {minutesWorked !== null && (
             <Text style={large ? textStyles.cardTitle : textStyles.secondary}>
               {formatMinutes(minutesWorked)}

@@ -1,5 +1,5 @@
 import { shiftDay, weekdayOf, WEEKDAYS } from "@oag/rules";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
 import { MARK_LOOK } from "../../constants/dayLooks";
 import { space } from "../../constants/metrics";
@@ -10,13 +10,17 @@ import EnumPill from "../ui/EnumPill";
 import MonthGridDay from "./MonthGridDay";
 import PillRow from "./PillRow";
 
+// In a narrower window, seven days between the gutters would be too small for a thumb.
+const ROOMY_WIDTH = 350;
+
 /** A calendar of a month's marks, Monday first, with a legend of those that it shows. */
 export default function MonthGrid({ month: { days, today }, onOpen }) {
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
   const blanks = WEEKDAYS.indexOf(weekdayOf(days[0].date));
   const marks = new Set(days.map(({ mark }) => mark).filter(Boolean));
 
   return (
-    <View style={[surfaces.card, styles.card]}>
+    <View style={[styles.card, isNarrow && styles.edgeToEdge]}>
       <View style={styles.grid}>
         {WEEKDAYS.map((weekday, index) => (
           <Text
@@ -54,7 +58,8 @@ export default function MonthGrid({ month: { days, today }, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, paddingHorizontal: space.xs, paddingVertical: space.gutter },
+  card: { ...surfaces.card, gap: space.sm, paddingHorizontal: space.xs },
+  edgeToEdge: { marginHorizontal: -space.gutter },
   grid: { flexDirection: "row", flexWrap: "wrap" },
   // Just under a seventh, so that rounding never wraps a week early.
   column: { width: "14.28%" },

@@ -28,7 +28,7 @@ export default function MonthGridDay({ day, isToday, onOpen, style }) {
           {Number(date.slice(8))}
         </Text>
         <View style={styles.icons}>
-          {look && <Icon name={look.icon} color={color} size={12} />}
+          {look && <Icon name={look.icon} color={color} size={14} />}
           {note && <Icon name={note.icon} color={note.tone.color} size={12} />}
         </View>
       </View>
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     width: "100%",
   },
   today: { borderColor: palette.navy },
-  icons: { flexDirection: "row", minHeight: 14 },
+  icons: { flexDirection: "row", minHeight: 16 },
 });

@@ -1,16 +1,33 @@
-import { Text, View } from "react-native";
+import { shiftDay } from "@oag/rules";
+import { StyleSheet, Text, View } from "react-native";
 
 import { textStyles } from "../../constants/textStyles";
-import { formatPeriod } from "../../utils/format";
+import { formatLocalAt, formatPeriod, formatShortDay } from "../../utils/format";
+import { t } from "../../utils/text";
 
-export default function Periods({ periods, style = textStyles.strong }) {
+/** Names a period's dates only where its clock times alone would mislead. */
+function periodText({ from, to }, date) {
+  const times = formatPeriod({ from, to });
+  const startsOn = from.slice(0, 10);
+  const passesItsStart = to && to >= shiftDay(startsOn, 1) + from.slice(10);
+  if (passesItsStart) return t("format.span", { from: formatLocalAt(from), to: formatLocalAt(to) });
+  return startsOn === date
+    ? times
+    : t("format.dateTime", { date: formatShortDay(startsOn), time: times });
+}
+
+export default function Periods({ date, periods, style = textStyles.strong }) {
   return (
-    <View>
+    <View style={styles.periods}>
       {periods.map((period) => (
         <Text key={period.from} style={style}>
-          {formatPeriod(period)}
+          {periodText(period, date)}
         </Text>
       ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  periods: { maxWidth: "100%" },
+});

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     borderRadius: corners.input,
     flexGrow: 1,
     maxWidth: "100%",
-    minWidth: "28%",
+    minWidth: "21%",
     padding: space.sm,
   },
   label: { fontWeight: "600" },
