@@ -1,8 +1,7 @@
 import { CORRECTION_STATUS } from "@oag/rules";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { CORRECTION_STATUS_LOOK } from "../../constants/dayLooks";
-import { space } from "../../constants/metrics";
 import { lookOf } from "../../constants/statusLooks";
 import { labelOf, t } from "../../utils/text";
 import HistoryEntry from "../complaints/HistoryEntry";
@@ -19,7 +18,7 @@ function titleOf({ status, afterPunch }) {
 /** Who did what to a correction, when, and with what remark. */
 export default function CorrectionHistory({ history }) {
   return (
-    <View role="list" style={styles.steps}>
+    <View role="list">
       {history.map((step, index) => (
         <HistoryEntry
           key={index}
@@ -28,12 +27,9 @@ export default function CorrectionHistory({ history }) {
           by={nameIn(step)}
           at={step.at}
           remark={step.remark}
+          leadsOn={index < history.length - 1}
         />
       ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  steps: { gap: space.md },
-});

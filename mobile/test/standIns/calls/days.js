@@ -2,11 +2,11 @@
 import { answering } from "../api";
 
 const answeringWith = (call, answer) =>
-  answering(call, (backend, token, params) => answer(backend.callerOf(token), params));
+  answering(call, (backend, token) => {
+    backend.callerOf(token);
+    return answer;
+  });
 
-export const getMonth = answeringWith("getMonth", (user, { month }) => ({ user, month, days: [] }));
+export const getMonth = answeringWith("getMonth", { days: [] });
 
-export const getCorrections = answeringWith("getCorrections", () => ({
-  items: [],
-  nextCursor: null,
-}));
+export const getCorrections = answeringWith("getCorrections", { items: [], nextCursor: null });
