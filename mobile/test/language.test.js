@@ -21,6 +21,11 @@ import {
 } from "./support/app";
 import { screen } from "@testing-library/react-native";
 
+// Jest cannot run import().
+for (const code of ["hi", "ta"]) {
+  LANGUAGES[code].load = async () => require(`../../rules/text/${code}.js`);
+}
+
 const sentencesIn = async (code) => ({
   ...english.sentences,
   ...(await LANGUAGES[code].load()).sentences,

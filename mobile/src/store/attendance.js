@@ -30,8 +30,10 @@ export const punching = defineSubmission({
 
   success(day, { note: { kind }, foundLater }) {
     if (!day) return message("capture.recorded");
-    const time = formatClock(day[kind].localAt);
-    return message(foundLater ? "capture.alreadyRecorded" : `capture.saved.${kind}`, { time });
+    const { at, localAt } = day[kind];
+    // A retry is answered with the punch of the first try.
+    const key = foundLater || at < day.now ? "capture.alreadyRecorded" : `capture.saved.${kind}`;
+    return message(key, { time: formatClock(localAt) });
   },
 
   onRefused(error) {

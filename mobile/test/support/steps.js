@@ -57,7 +57,11 @@ export async function launch() {
 }
 
 /** What Android does on losing the Activity alone: the process, and the picker in it, live on. */
-export const rebuildScreens = () => happen(() => rendered.rerender(<App key="rebuilt" />));
+export async function rebuildScreens() {
+  rendered.unmount();
+  rendered = render(<App />);
+  await wait();
+}
 
 export const button = (name) => screen.getByRole("button", { name });
 export const field = (label) => screen.getByLabelText(label);
