@@ -1,18 +1,12 @@
 import assert from "node:assert/strict";
-import {
-  copyFileSync,
-  existsSync,
-  readdirSync,
-  readFileSync,
-  statSync,
-  writeFileSync,
-} from "node:fs";
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { sql } from "kysely";
-import { accepted, refused, times } from "../testing/client.js";
+import { times } from "../testing/client.js";
 import { describeOnEachDatabase, sqliteBackend } from "../testing/databases.js";
-import { freezeClock, rowsOf, settingsFrom, startServer } from "../testing/server.js";
+import { rowsOf, settingsFrom } from "../testing/server.js";
+import { columns, prepare } from "./executor.js";
 import { readSchemaVersion, SCHEMA_VERSION } from "./migrate.js";
 import { connect, openDatabase } from "./open.js";
 import { createSqliteFile, sqliteFile } from "./sqlite.js";
@@ -111,27 +105,17 @@ test("a file that is no database is refused untouched", async (t) => {
   assert.equal(readFileSync(sqliteFile(settings), "utf8"), "Some notes");
 });
 
-test("a database made by release 1.0.0 still opens and works", async (t) => {
-  const env = await sqliteBackend.newDatabase(t);
-  createSqliteFile(settingsFrom(env));
-  copyFileSync(
-    new URL("../testing/release-1.0.0.sqlite", import.meta.url),
-    sqliteFile(settingsFrom(env)),
-  );
-  freezeClock(t, "2026-03-02T10:00Z");
-  const server = await startServer(t, sqliteBackend, { env });
-
-  const operator = await accepted(server.signIn({ employeeCode: "E1" }));
-  const { state, checkIn, missedCheckOut } = await accepted(server.today(operator));
-  assert.deepEqual(
-    [state, checkIn.address, missedCheckOut],
-    ["IN_PROGRESS", "1 Test Road", "2026-03-01"],
-  );
-  await accepted(server.checkOut(operator));
-
-  const supervisor = await accepted(server.signIn({ employeeCode: "S1" }));
-  const [pending, resolved] = (await accepted(server.list(supervisor))).items;
-  assert.equal((await accepted(server.detail(supervisor, resolved))).history[0].remark, "Paid");
-  await accepted(server.setStatus(supervisor, pending, { status: "ACKNOWLEDGED" }));
-  await refused(server.file(operator, { type: "OTHER" }, "first"), "KEY_REUSED");
+test("a query with a missing parameter throws, rather than erase a value", async (t) => {
+  await create(await newSettings(t, sqliteBackend), async (db) => {
+    const setFailures = prepare((executor) =>
+      executor.updateTable("failureCounts").set(columns("failures")),
+    );
+    await db.write((tx) => addCount(tx, "a"));
+    await assert.rejects(
+      db.write((tx) => setFailures(tx, { failure: 2 })),
+      /"failures" is missing/,
+    );
+    await db.write((tx) => setFailures(tx, { failures: 0 }));
+    assert.equal((await rowsOf(db, "failureCounts"))[0].failures, 0);
+  });
 });

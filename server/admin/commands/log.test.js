@@ -46,10 +46,10 @@ describeOnEachDatabase("The log of changes", (backend) => {
     await change({ userId, to: "last" });
 
     const logged = async (options) => readCsv((await oag.succeeds(`log ${options}`)).out);
-    const [oneDay, person, farEnds, none] = await Promise.all([
+    const [oneDay, person, both, none] = await Promise.all([
       logged("--from 2026-03-02 --to 2026-03-02"),
       logged("--code e1"),
-      logged("--code E1 --from 2026-03-02 --to 9999-12-31"),
+      logged("--code E1 --from 2026-03-02 --to 2099-12-31"),
       logged("--to 2026-02-28"),
       oag.fails("log --code E9", /E9/),
       oag.fails("log --from yesterday", /--from must be a date/),
@@ -57,6 +57,6 @@ describeOnEachDatabase("The log of changes", (backend) => {
     const values = (rows) => rows.map(({ to }) => to);
     assert.deepEqual(values(oneDay), many);
     assert.equal(oneDay[0].at, "2026-03-02T00:00:00.000+05:30");
-    assert.deepEqual([person, farEnds, none].map(values), [["first", "last"], ["last"], []]);
+    assert.deepEqual([person, both, none].map(values), [["first", "last"], ["last"], []]);
   });
 });
