@@ -46,8 +46,8 @@ async function npmStep(title, args) {
     () => progress(`  still working (${(seconds += HEARTBEAT_SECONDS)} s)`),
     HEARTBEAT_SECONDS * 1000,
   );
-  // A surrounding `npm install --global` or `npm pack --dry-run` hands its mode down.
-  const local = [...args, "--global=false", "--dry-run=false", "--loglevel=error", "--no-progress"];
+  // A surrounding `npm pack --dry-run` hands its mode down.
+  const local = [...args, "--dry-run=false", "--loglevel=error", "--no-progress"];
   const options = { cwd: ROOT, stdio: TO_STDERR, env: { JOBS: "max", ...process.env } };
   try {
     const code = await run(...npmCommand(local), options);
