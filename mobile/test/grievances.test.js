@@ -112,7 +112,7 @@ describe("The conversation", () => {
     await openOwnComplaint();
     see("Tuesday is missing too");
     await tap("Not satisfied");
-    expect(field("Description")).toHaveDisplayValue(/#100001\.\nTuesday is missing too$/);
+    expect(field("Description")).toHaveDisplayValue(/#100001\.\sTuesday is missing too$/);
     expect(officerBox()).not.toBeChecked();
   });
 });

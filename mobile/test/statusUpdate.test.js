@@ -74,7 +74,7 @@ describe("The Update dialog", () => {
 
   test("Save sends one request, holds the dialog, then closes and refetches", async () => {
     standIn.upset("postStatus", { delayMs: 2000 });
-    const expected = { expectedStatus: "PENDING", expectedUpdatedAt: complaint.updatedAt };
+    const expected = { expectedUpdatedAt: complaint.updatedAt };
     await prepare("In Progress", "  ");
     await doubleTap("Save");
     if (Platform.OS === "android") await pressBack();

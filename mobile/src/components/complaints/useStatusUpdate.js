@@ -59,7 +59,6 @@ export function useStatusUpdate(id) {
       id,
       status,
       remark: remark.trim() || null,
-      expectedStatus: complaint.status,
       expectedUpdatedAt: complaint.updatedAt,
     });
 

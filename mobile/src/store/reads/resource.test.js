@@ -112,6 +112,22 @@ describe("A record is kept once", () => {
     await answerWith(list, {}, { items: notes(2), nextCursor: null });
     expect(idsIn(list.get({}))).toEqual([2, 1]);
   });
+
+  test("and one that a fresh list should hold, and lacks, leaves the others too", async () => {
+    await answerWith(list, { other: true }, { items: notes(1, 2), nextCursor: "more" });
+    expect(idsIn(list.get({}))).toEqual([2, 1]);
+    await answerWith(list, { other: true }, { items: notes(1), nextCursor: null });
+    expect(idsIn(list.get({}))).toEqual([1]);
+  });
+
+  test("and a list with no answer yet can start from those that are known", () => {
+    const belongs = ({ id }, { least }) => id >= least;
+    const declaration = { name: "early", fetch, records, paging: true, belongs };
+    const early = defineResource({ ...declaration, startsFromKnown: true });
+    expect(early.get({ least: 2 })).toEqual({ items: notes(1, 2), complete: false });
+    expect(early.get({ least: 3 })).toBeNull();
+    expect(defineResource(declaration).get({ least: 2 })).toBeNull();
+  });
 });
 
 describe("Paging", () => {
