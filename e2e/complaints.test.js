@@ -1,8 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { shiftDay } from "#rules";
+import { DAY_MS, shiftDay } from "#rules";
 import { accepted, DRAFT } from "../server/testing/client.js";
-import { DAY_MS } from "#rules";
 import { backdateComplaints } from "./support/complaints.js";
 import { describeInChromium } from "./support/suite.js";
 
@@ -46,6 +45,7 @@ describeInChromium("Complaints in Chromium", (app) => {
     await other.see("Status changed to Acknowledgement");
 
     await phone.tap("Save");
+    await phone.see("Your change was not saved.");
     await phone.see(/^Test Supervisor changed this to Acknowledgement on/);
     assert.equal(await phone.field("Remark").inputValue(), "Asked payroll");
     assert.equal(await phone.radio("Acknowledgement").count(), 0);
@@ -111,6 +111,23 @@ describeInChromium("Complaints in Chromium", (app) => {
     await phone.see("Status changed to In Progress");
     assert.match(await card.textContent(), /In Progress/);
     assert.deepEqual(await card.boundingBox(), before);
+  });
+
+  test("a complaint just filed is in sight in a list that was scrolled", async (t) => {
+    const { operator } = await app.addTeam();
+    await backdateComplaints(
+      app.db,
+      operator,
+      minutesApart(30).map((age) => age + DAY_MS),
+    );
+    const phone = await app.signedIn(t, operator);
+    await phone.openTab("My Complaints");
+    await phone.cards.first().waitFor();
+    await scrollToComplaint(phone, 30);
+    await phone.fileComplaint("Other", DRAFT.description);
+    await phone.see("Complaint submitted");
+    await phone.openTab("My Complaints");
+    assert.ok(await phone.isInSight(phone.text(DRAFT.description)));
   });
 
   test("a refused date keeps the previous one, and a date can be typed", async (t) => {

@@ -173,7 +173,7 @@ describe("The offline copy", () => {
     await answerWith(list, pinned, { items: notes(50), nextCursor: null });
     for (let page = 1; page <= 30; page += 1) {
       const items = notes(50, page * 100, { done: true, text: "த".repeat(1000) });
-      await answerWith(list, { page }, { items, nextCursor: null });
+      await answerWith(list, { page }, { items, nextCursor: "more" });
     }
     expect(Object.keys(useReads.getState().records).length).toBeLessThan(1300);
     await restart();
