@@ -112,6 +112,60 @@ describeOnEachDatabase("oag", (backend) => {
   });
 });
 
+test("postings, boundaries and holidays are set and shown", async (t) => {
+  const { api, oag } = await startWithCommand(t, sqliteBackend);
+  await api.addPerson({ employeeCode: "S1", role: "supervisor" });
+  await oag.succeeds(`${ADD} --shift 22:00-06:00 --grace 0 --weekly-off Sun --joined 2020-02-03`);
+  const [moved] = await Promise.all([
+    oag.succeeds("user update E7 --new-code E8 --shift none --from 2099-01-01"),
+    oag.succeeds("site set Plant --at -12.5,77 --radius 90 --officer S1 --resolve-days 3"),
+    oag.succeeds("holiday add 2099-01-26 Founding --site Plant"),
+    oag.fails("user update S1 --name Test --from 2099-01-01", /--from goes with --site/),
+    oag.fails("user import staff.csv --from soon", /--from "soon" must be a date/),
+  ]);
+  assert.match(moved.out, /E7 -> E8\n {2}shift: 22:00-06:00 -> none, from 2099-01-01\n$/);
+  await oag.succeeds("user disable E8 --last-day 2020-03-04");
+
+  const shows = async (line, text) => assert.match((await oag.succeeds(line)).out, text);
+  await Promise.all([
+    shows("user list", /^E8 .* disabled +22:00-06:00 +0 +Sun +2099-01-01$/m),
+    shows("user show e8", /from 2020-02-03 to 2020-03-04\n[^]*\n2099-01-01 +Plant +Crane +none/),
+    shows("site list", /90 m around -12.5,77 +S1 +3 days +2099-01-26$/m),
+    shows("holiday list --site plant", /^2099-01-26 +Mon +Founding +Plant$/m),
+  ]);
+  await shows("holiday remove 2099-01-26 --site Plant", /^Removed Founding/);
+});
+
+test("a dry run reports how it read a list and each change, and makes none", async (t) => {
+  const { api, oag } = await startWithCommand(t, sqliteBackend);
+  const supervisor = await api.addPerson({ employeeCode: "S1", role: "supervisor" });
+  await api.addPerson({ employeeCode: "S2", role: "supervisor" });
+  await accepted(api.file(await api.addPerson({ employeeCode: "E1", name: "Test", supervisor })));
+  const everything = () => Promise.all(["users", "complaints"].map((one) => rowsOf(api.db, one)));
+  const before = await everything();
+  const list = [
+    "Emp No,Name,Role,Department,Site,Manager,Status,DOJ,Phone",
+    "E1,Test,operator,Stores,Plant,S2,Active,,5550100",
+    "E2,Test New,operator,Crane,Plant,S2,Working,25/03/2021,",
+    "E3,Test Gone,operator,Crane,Plant,S9,Resigned,,",
+  ];
+  writeFileSync(path.join(oag.cwd, "list.csv"), list.join("\n"));
+  const { out } = await oag.succeeds("user import list.csv --dry-run --from 2099-01-01");
+  for (const said of [
+    "1 new, 1 updated, 0 unchanged. Not added: 1 leaver with no account (E3). Handed over 1 unresolved",
+    '"Manager" is supervisorCode',
+    "Ignored columns: Phone",
+    'Dates under "DOJ" are read day first',
+    '"Working" means employed\n  "Resigned" means left',
+    "E2 (Test New) role: operator; department: Crane; site: Plant; supervisorCode: S2;",
+    "E1 (Test) supervisorCode: S1 -> S2",
+    "E1 (Test) department: Assembly -> Stores, from 2099-01-01",
+  ]) {
+    assert.ok(out.includes(said), `"${said}" is not in:\n${out}`);
+  }
+  assert.deepEqual(await everything(), before);
+});
+
 test("--password-stdin drops one line ending, keeps spaces and applies the rule", async (t) => {
   const { api, oag } = await startWithCommand(t, sqliteBackend);
   const add = `${ADD} --password-stdin`;
@@ -122,7 +176,8 @@ test("--password-stdin drops one line ending, keeps spaces and applies the rule"
     oag.fails(add, /far too long/, { input: "a1".repeat(100_000) }),
   ]);
   assert.equal((await oag.succeeds(add, { input: " pässword 1 \r\n" })).out, "");
-  await accepted(api.signIn({ employeeCode: "E7" }, " pässword 1 "));
+  const chosen = await accepted(api.signIn({ employeeCode: "E7" }, " pässword 1 "));
+  assert.equal(chosen.user.passwordIsTemporary, false);
   await oag.succeeds("user reset-password E7 --password-stdin", { input: "password2\n\n" });
   await accepted(api.signIn({ employeeCode: "E7" }, "password2\n"));
 });

@@ -157,7 +157,7 @@ describeOnEachDatabase("people", (backend) => {
     assert.equal((await listedFor(s2)).length, 21);
   });
 
-  test("a reset ends sessions, lifts the lockout and kills the old password", async (t) => {
+  test("a reset ends sessions, lifts the lockout and gives a temporary password", async (t) => {
     const { api, db, e1 } = await startPlant(t, backend);
     await times(10, () => api.signIn(e1, "wrong guess 1"));
     await refused(api.signIn(e1), ERROR.TOO_MANY_ATTEMPTS);
@@ -166,7 +166,10 @@ describeOnEachDatabase("people", (backend) => {
     await resetPassword(db, e1, credential);
     await refused(api.me(e1), ERROR.SESSION_EXPIRED);
     await refused(api.signIn(e1), ERROR.INVALID_CREDENTIALS);
-    await accepted(api.signIn(e1, credential.password));
+    const session = await accepted(api.signIn(e1, credential.password));
+    assert.equal(session.user.passwordIsTemporary, true);
+    await accepted(api.changePassword(session, credential.password, "my own choice 1"));
+    assert.equal((await accepted(api.me(session))).passwordIsTemporary, false);
   });
 
   test("a list names every bad row by its line, and imports nobody", async (t) => {
