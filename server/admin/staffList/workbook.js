@@ -38,6 +38,18 @@ const unpackedSize = (entry, bytesMax) =>
     });
   });
 
+/**
+ * exceljs keeps an object for every cell of a named range, and would read dates four years early
+ * where LibreOffice says that they count from 1904.
+ */
+async function mendForExceljs(archive) {
+  const [entry] = archive.file(/^\/?xl\/workbook\.xml$/);
+  const xml = (await entry.async("string"))
+    .replace(/<definedNames>[^]*<\/definedNames>/, "")
+    .replace('date1904="true"', 'date1904="1"');
+  archive.file(entry.name, xml);
+}
+
 async function loadWorkbook(bytes) {
   const archive = await JSZip.loadAsync(bytes);
   let room = UNPACKED_MEGABYTES_MAX * 1024 * 1024;
@@ -49,6 +61,7 @@ async function loadWorkbook(bytes) {
     // exceljs fails on charts, comments and tables as some programs write them.
     if (!USED_FILES.test(entry.name)) archive.remove(entry.name);
   }
+  await mendForExceljs(archive);
   const cellsOnly = await archive.generateAsync({ type: "nodebuffer", compression: "DEFLATE" });
   return new ExcelJS.Workbook().xlsx.load(cellsOnly, { ignoreNodes: UNUSED_PARTS });
 }

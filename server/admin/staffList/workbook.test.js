@@ -88,6 +88,24 @@ test("reads dates, times, styled text, links, flags and merged cells", async (t)
   ]);
 });
 
+test("reads dates that count from 1904, beside a name for the whole sheet", async (t) => {
+  const book = await bookOf((sheet, workbook) => {
+    workbook.properties.date1904 = true;
+    sheet.addRows([
+      ["Employee ID", "Joined"],
+      ["7", new Date("2027-01-04")],
+    ]);
+    sheet.getCell("A1").name = "Everyone";
+  });
+  const archive = await JSZip.loadAsync(book);
+  const xml = (await archive.file("xl/workbook.xml").async("string"))
+    .replace('date1904="1"', 'date1904="true"')
+    .replace("$A$1", () => "$A$1:$XFD$1048576");
+  assert.match(xml, /date1904="true".*XFD/);
+  const { rows } = await readListOf(t, await pack(archive.file("xl/workbook.xml", xml)));
+  assert.equal(rows[0].joined, "2027-01-04");
+});
+
 test("marks errors, and IDs that became dates or lost digits", async (t) => {
   const book = await bookOf((sheet) =>
     sheet.addRows([
