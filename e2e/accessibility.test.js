@@ -3,7 +3,7 @@ import { test } from "node:test";
 import axe from "axe-core";
 import { SMALLEST } from "./support/phone.js";
 import { describeInChromium } from "./support/suite.js";
-import { tour } from "./support/tour.js";
+import { tour, TOURS } from "./support/tour.js";
 
 // Runs in the page.
 async function findFaults() {
@@ -12,7 +12,7 @@ async function findFaults() {
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
   const controls = document.querySelectorAll(
-    ":is([role=button], [role=radio], [role=checkbox], [role=tab], input, select, textarea):not([inert] *)",
+    ":is([role=button], [role=radio], [role=checkbox], [role=switch], [role=tab], input, select, textarea):not([inert] *)",
   );
   const awkward = [...controls]
     .filter((control) => {
@@ -24,15 +24,24 @@ async function findFaults() {
 }
 
 describeInChromium("Accessibility in Chromium", (app) => {
-  test("every screen at 320 px passes axe-core, with whole 48 px controls", async (t) => {
-    const phone = await app.open(t, { viewport: SMALLEST });
-    await phone.page.evaluate(axe.source);
-    const faults = [];
-    await tour(app, phone, async (state) => {
-      faults.push(...(await phone.page.evaluate(findFaults)).map((fault) => `${state}: ${fault}`));
+  for (const [name, walk] of Object.entries(TOURS)) {
+    test(`${name} at 320 px passes axe-core, with whole 48 px controls`, async (t) => {
+      const phone = await app.open(t, { viewport: SMALLEST });
+      await phone.page.evaluate(axe.source);
+      const faults = [];
+      await tour(
+        app,
+        phone,
+        async (state) => {
+          faults.push(
+            ...(await phone.page.evaluate(findFaults)).map((fault) => `${state}: ${fault}`),
+          );
+        },
+        [walk],
+      );
+      assert.deepEqual(faults, []);
     });
-    assert.deepEqual(faults, []);
-  });
+  }
 
   test("a wide window keeps the app to a centred column", async (t) => {
     const { operator } = await app.addTeam();

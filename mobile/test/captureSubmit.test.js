@@ -127,11 +127,13 @@ test("a retry after the day has turned over does not take the next day", async (
   await tap("Cancel");
   jest.setSystemTime(new Date(2027, 0, 6, 23, 58));
   standIn.upset("postPunch", { loseAnswer: true });
-  standIn.upset("getSubmission", { timeOut: true });
+  standIn.upset("getSubmission", { loseAnswer: true });
   await punch("Check in");
   jest.setSystemTime(new Date(2027, 0, 7, 0, 1));
   await tap("Confirm");
-  [/^Already recorded at 11:58/, "Thursday, Jan 7, 2027", "Not Started"].forEach(see);
+  see(/^Already recorded at 11:58/);
+  see("Thursday, Jan 7, 2027");
+  see("Not Started");
   expect(standIn.backend.photos).toHaveLength(1);
 });
 

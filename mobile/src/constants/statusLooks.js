@@ -5,14 +5,6 @@ const UNKNOWN_LOOK = { tone: tones.slate, icon: "help-circle" };
 /** A value that a newer server has added gets a neutral look. */
 export const lookOf = (looks, value) => (Object.hasOwn(looks, value) ? looks[value] : UNKNOWN_LOOK);
 
-export const COMPLAINT_STATUS_LOOK = {
-  PENDING: { tone: tones.orange, icon: "alert-circle" },
-  WAITING_MGMT: { tone: tones.violet, icon: "hourglass" },
-  ACKNOWLEDGED: { tone: tones.teal, icon: "eye" },
-  IN_PROGRESS: { tone: tones.blue, icon: "sync" },
-  RESOLVED: { tone: tones.green, icon: "checkmark-circle" },
-};
-
 export const DAY_STATE_LOOK = {
   NOT_STARTED: { tone: tones.orange, icon: "ellipse-outline" },
   IN_PROGRESS: { tone: tones.blue, icon: "sync" },

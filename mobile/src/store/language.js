@@ -9,7 +9,7 @@ const CHOICE_KEY = "oag.language";
 const START_TIMEOUT_MS = 3000;
 
 /** `starting` holds the first screen back, so that it does not flash in English. */
-export const useLanguageChoice = create(() => ({ starting: false, wanted: null, failed: false }));
+export const useLanguageChoice = create(() => ({ starting: true, wanted: null, failed: false }));
 
 const isOffered = (code) => Object.hasOwn(LANGUAGES, code);
 
@@ -43,7 +43,6 @@ async function speakFirstLanguage() {
 
 /** Starts in the language last chosen here, or else the phone's. */
 export function trackLanguage() {
-  useLanguageChoice.setState({ starting: true });
   withTimeout(speakFirstLanguage(), START_TIMEOUT_MS).then(() =>
     useLanguageChoice.setState({ starting: false }),
   );

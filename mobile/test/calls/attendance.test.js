@@ -1,8 +1,9 @@
 import { shiftDay } from "@oag/rules";
 
+// First, so that the calls get the test server's address.
+import { describeBothApis, expectFields, expectRefusal } from "../support/bothApis";
 import * as real from "../../src/api/calls/attendance";
 import * as standIn from "../standIns/calls/attendance";
-import { describeBothApis, expectFields, expectRefusal } from "../support/bothApis";
 import { smallJpeg } from "../support/realServer";
 
 const EVIDENCE = { lat: 1, lng: 2, accuracyM: 3, address: null, mocked: false, photo: smallJpeg() };

@@ -1,5 +1,5 @@
 import { HOUR_MS } from "@oag/rules";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { RefreshControl } from "react-native";
 
 import HomePage from "../../components/account/HomePage";
@@ -24,8 +24,10 @@ const MAY_BE_LEAVING_MS = 20 * HOUR_MS;
 export default function WorkdayScreen({ navigation }) {
   const user = useSession((state) => state.user);
   const workday = useResource(today);
-  const { data: day, fetchedAt, error, pull } = workday;
+  const { data: day, fetchedAt, error, loading } = workday;
   const turningOver = useDayTurnover(workday);
+  const [pulled, setPulled] = useState(false);
+  if (pulled && !loading) setPulled(false);
 
   useEffect(() => {
     takeInterruptedCapture().then((capture) => {
@@ -36,7 +38,7 @@ export default function WorkdayScreen({ navigation }) {
   function onRefresh() {
     refreshProfile();
     markStale(TOPIC.DAYS, TOPIC.CORRECTIONS);
-    pull.onRefresh();
+    setPulled(true);
   }
 
   function startPunch(kind) {
@@ -53,7 +55,7 @@ export default function WorkdayScreen({ navigation }) {
     <HomePage title={t("tab.attendance")} onRefresh={onRefresh}>
       <Scroller
         testID="workday-page"
-        refreshControl={<RefreshControl refreshing={pull.refreshing} onRefresh={onRefresh} />}
+        refreshControl={<RefreshControl refreshing={pulled} onRefresh={onRefresh} />}
       >
         {day && <StaleNotice fetchedAt={fetchedAt} error={error} onRetry={onRefresh} />}
         {user?.name && <OperatorCard user={user} />}
