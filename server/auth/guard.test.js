@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { accepted, refused } from "../testing/client.js";
 import { describeOnEachDatabase } from "../testing/databases.js";
-import { startServer } from "../testing/server.js";
+import { freezeClock, startServer } from "../testing/server.js";
 
 const ROLES = ["operator", "supervisor"];
 
@@ -54,6 +54,66 @@ describeOnEachDatabase("The guard", (backend) => {
       }
     }
     assert.deepEqual(admitted, ALLOWED);
+  });
+
+  test("keeps one team's records from every other person, on every route", async (t) => {
+    freezeClock(t, "2026-03-02T08:00Z");
+    const routes = [];
+    const server = await startServer(t, backend, {
+      webAppDir: "",
+      extend: (app) => app.addHook("onRoute", (route) => routes.push(route)),
+    });
+    const { operator, supervisor } = await server.addTeam();
+    const { date, checkIn } = await accepted(server.checkIn(operator, {}, "key"));
+    const complaint = await accepted(server.file(operator));
+    const leave = { date: "2026-03-10", kind: "LEAVE", reason: "Wedding" };
+    const correction = await accepted(server.correct(operator, leave));
+    const ownerSees = () =>
+      Promise.all([
+        accepted(server.detail(supervisor, complaint)),
+        accepted(server.corrections(operator)),
+      ]);
+    const before = await ownerSees();
+
+    const aimed = (url) =>
+      url
+        .replace("/complaints/:id", `/complaints/${complaint.id}`)
+        .replace("/corrections/:id", `/corrections/${correction.id}`)
+        .replace(":photoRef", checkIn.photoRef)
+        .replace(":date", date)
+        .replace(":key", "key");
+    const statusFor = (url, role) => {
+      if (url.startsWith("/complaints")) return "IN_PROGRESS";
+      return role === "operator" ? "WITHDRAWN" : "APPROVED";
+    };
+    const strangers = [
+      ...Object.values(await server.addTeam()),
+      await server.addPerson({ supervisor }),
+    ];
+    const walked = routes.filter(
+      ({ method, url }) => method !== "HEAD" && !url.startsWith("/auth"),
+    );
+    for (const { method, url, schema } of walked) {
+      for (const { token, role } of strangers) {
+        const fields = {
+          ...leave,
+          userId: operator.id,
+          text: "x",
+          updatedAt: complaint.updatedAt,
+          status: statusFor(url, role),
+        };
+        const { status, body } = await server.call(method, `${aimed(url)}?userId=${operator.id}`, {
+          token,
+          body: method === "POST" ? fields : undefined,
+        });
+        const where = `${role} at ${method} ${url}: ${status}`;
+        assert.ok(status < 500 && !JSON.stringify(body).includes(operator.id), where);
+        const namesRecord =
+          /:(id|date|photoRef)|\/month/.test(url) || (url === "/corrections" && schema.body);
+        if (namesRecord) assert.ok(["NOT_FOUND", "WRONG_ROLE"].includes(body.code), where);
+      }
+    }
+    assert.deepEqual(await ownerSees(), before);
   });
 
   test("covers a route that says nothing about access", async (t) => {

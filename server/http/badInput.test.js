@@ -9,16 +9,6 @@ import { PASSWORD } from "../testing/people.js";
 import { punchBody } from "../testing/photo.js";
 import { freezeClock, rowsOf, startServer } from "../testing/server.js";
 
-const TABLES = [
-  "users",
-  "sessions",
-  "failureCounts",
-  "attendanceDays",
-  "photos",
-  "complaints",
-  "statusChanges",
-];
-
 const anyText = fc.oneof(
   fc.string({ unit: "binary" }),
   fc.constantFrom("__proto__", "constructor", "toString", "\0", "' OR 1=1 --", "%", "../..", "NaN"),
@@ -41,7 +31,32 @@ const BAD_PUNCH = {
   accuracyM: badNumber,
   address: badText,
   mocked: badFlag,
+  date: fc.oneof(badText, anyText),
   photo: fc.oneof(badChoice, fc.base64String(), cutPhoto),
+};
+
+// Null asks for the default, and is no fault.
+const badOptional = fc.oneof(badText, anyText);
+const badPeriods = fc.oneof(badChoice, fc.array(fc.record({ from: badChoice, to: badChoice })));
+
+const LEAVE = { date: "2026-03-10", kind: "LEAVE", reason: "Wedding" };
+const WORKED = {
+  date: "2026-03-01",
+  kind: "WORKED",
+  periods: [{ from: "2026-03-01T08:00", to: "2026-03-01T17:00" }],
+  reason: "Forgot",
+};
+
+// Each read with a query, and its parameters.
+const QUERIES = {
+  "/complaints": ["from", "to", "status", "tz", "limit", "cursor", "q"],
+  "/corrections": ["status", "limit", "cursor"],
+  "/attendance/month": ["month", "userId"],
+  "/attendance/days/2026-03-02": ["userId"],
+  "/attendance/days/1000-01-01": ["userId"],
+  "/attendance/days/8999-12-31": ["userId"],
+  "/team": ["date"],
+  "/photos/none": ["size"],
 };
 
 describeOnEachDatabase("Bad input", (backend) => {
@@ -53,6 +68,7 @@ describeOnEachDatabase("Bad input", (backend) => {
     const working = await server.addPerson();
     await accepted(server.checkIn(working));
     const complaint = await accepted(server.file(operator));
+    const correction = await accepted(server.correct(operator, LEAVE));
     const { employeeCode } = operator;
     // prettier-ignore
     const posts = [
@@ -60,18 +76,24 @@ describeOnEachDatabase("Bad input", (backend) => {
       ["/auth/password", operator, { currentPassword: PASSWORD, newPassword: "new password 1" }, { currentPassword: badText, newPassword: badText }],
       ["/attendance/check-in", operator, punchBody(), BAD_PUNCH],
       ["/attendance/check-out", working, punchBody(), BAD_PUNCH],
-      ["/complaints", operator, DRAFT, { type: badChoice, description: badText }],
-      [`/complaints/${complaint.id}/status`, supervisor, { status: "IN_PROGRESS" }, { status: badChoice, remark: badText, expectedStatus: badChoice }],
+      ["/complaints", operator, DRAFT, { type: badChoice, description: badText, confidential: badFlag, aboutDate: badOptional }],
+      [`/complaints/${complaint.id}/status`, supervisor, { status: "IN_PROGRESS" }, { status: badChoice, remark: badText, expectedStatus: badChoice, expectedUpdatedAt: badChoice }],
+      [`/complaints/${complaint.id}/notes`, operator, { text: "Any news?" }, { text: badText }],
+      [`/complaints/${complaint.id}/read`, supervisor, complaint, { updatedAt: badChoice }],
+      ["/corrections", operator, { ...LEAVE, date: "2026-03-20" }, { date: badChoice, lastDate: badOptional, kind: badChoice, reason: badText }],
+      ["/corrections", supervisor, { ...WORKED, userId: operator.id }, { periods: badPeriods, userId: fc.oneof(fc.integer(), containers) }],
+      [`/corrections/${correction.id}/status`, supervisor, { status: "APPROVED" }, { status: badChoice, remark: badText, expectedSteps: fc.oneof(anyText, containers) }],
     ].map(([path, { token }, valid, bad]) => ({ path, token, valid, bad }));
 
-    const snapshot = () => Promise.all(TABLES.map((table) => rowsOf(server.db, table)));
+    const tables = await server.db.read.introspection.getTables();
+    const snapshot = () => Promise.all(tables.map(({ name }) => rowsOf(server.db, name)));
     const before = await snapshot();
     await fc.assert(define({ server, posts, operator, supervisor }), { seed: 8, numRuns });
     assert.deepEqual(await snapshot(), before);
   }
 
   test("in some fields of a valid body is refused, naming just those", (t) =>
-    changesNothing(t, 300, ({ server, posts }) => {
+    changesNothing(t, 600, ({ server, posts }) => {
       const spoiled = posts.map((post) =>
         fc.tuple(
           fc.constant(post),
@@ -95,8 +117,8 @@ describeOnEachDatabase("Bad input", (backend) => {
       });
     }));
 
-  test("in a query or a cursor gets a page or names its parameter", (t) =>
-    changesNothing(t, 300, ({ server, operator, supervisor }) => {
+  test("in a query or a cursor gets an answer or names its parameter", (t) =>
+    changesNothing(t, 600, ({ server, operator, supervisor }) => {
       const day = fc.constantFrom("1000-01-01", "8999-12-31", "0000-00-00", "2026-03-02");
       const forgedCursor = fc
         .tuple(
@@ -106,26 +128,32 @@ describeOnEachDatabase("Bad input", (backend) => {
         )
         .map(([to, createdAt, id]) => writeCursor(to, { createdAt, id }));
       const zone = fc.constantFrom("Africa/Monrovia", "etc/gmt-14", "+05:30", "Etc/Unknown");
-      const parameter = fc.oneof(
-        fc.tuple(fc.constantFrom("from", "to", "status", "tz", "limit", "cursor"), anyText),
-        fc.tuple(fc.constantFrom("from", "to"), day),
-        fc.tuple(fc.constant("cursor"), forgedCursor),
-        fc.tuple(fc.constant("tz"), zone),
-        fc.tuple(anyText, anyText),
+      const value = fc.oneof(
+        anyText,
+        day,
+        day.map((text) => text.slice(0, 7)),
+        forgedCursor,
+        zone,
       );
+      const reads = Object.entries(QUERIES).map(([path, names]) => {
+        const name = fc.oneof(
+          { arbitrary: fc.constantFrom(...names), weight: 5 },
+          { arbitrary: anyText, weight: 1 },
+        );
+        return fc.tuple(fc.constant(path), fc.array(fc.tuple(name, value), { maxLength: 3 }));
+      });
       const person = fc.constantFrom(operator, supervisor);
-      return fc.asyncProperty(
-        person,
-        fc.array(parameter, { maxLength: 3 }),
-        async (caller, query) => {
-          const { status, body } = await server.list(caller, query);
-          assert.ok(status === 200 || (status === 400 && body.fields), JSON.stringify(body));
-        },
-      );
+      return fc.asyncProperty(person, fc.oneof(...reads), async ({ token }, [path, query]) => {
+        const { status, body } = await server.call("GET", `${path}?${new URLSearchParams(query)}`, {
+          token,
+        });
+        const isNamed = status === 400 && body.fields;
+        assert.ok([200, 403, 404].includes(status) || isNamed, JSON.stringify(body));
+      });
     }));
 
   test("in a path gets one of the API's own errors", (t) =>
-    changesNothing(t, 200, ({ server, supervisor: { token } }) => {
+    changesNothing(t, 400, ({ server, supervisor: { token } }) => {
       const id = fc.oneof(
         anyText.map(encodeURIComponent),
         overlong,
@@ -134,6 +162,12 @@ describeOnEachDatabase("Bad input", (backend) => {
       const route = fc.constantFrom(
         ["GET", "/complaints/x", ""],
         ["POST", "/complaints/x", "/status", { status: "IN_PROGRESS" }],
+        ["POST", "/complaints/x", "/notes", { text: "x" }],
+        ["POST", "/complaints/x", "/read", { updatedAt: "2026-03-02T08:00:00Z" }],
+        ["POST", "/corrections/x", "/status", { status: "APPROVED" }],
+        ["GET", "/attendance/days/x", ""],
+        ["GET", "/photos/x", ""],
+        ["GET", "/submissions/x%00", ""],
         ["GET", "/x", ""],
         ["DELETE", "/me", ""],
       );

@@ -88,6 +88,23 @@ describeOnEachDatabase("Signing in", (backend) => {
     await refused(server.me(person), "ACCOUNT_DISABLED");
   });
 
+  test("a password change can be looked up, and its key never passes for a second", async (t) => {
+    const server = await startServer(t, backend);
+    const person = await server.addPerson();
+    const change = (from, to) => server.changePassword(person, from, to, "key");
+    await refused(change("wrong 1", "second one 2"), "INVALID_INPUT");
+    await refused(change(PASSWORD, PASSWORD), "INVALID_INPUT");
+    assert.equal((await accepted(server.lookUp(person, "key"))).saved, false);
+    await accepted(change(PASSWORD, "second one 2"));
+    assert.deepEqual(await accepted(server.lookUp(person, "key")), {
+      saved: true,
+      kind: "password",
+      record: null,
+    });
+    await refused(change(PASSWORD, "third one 3"), "KEY_REUSED");
+    await accepted(server.signIn(person, "second one 2"));
+  });
+
   test("a password change keeps this token and ends the others", async (t) => {
     const server = await startServer(t, backend);
     const { operator, supervisor } = await server.addTeam();
