@@ -77,6 +77,8 @@ export const endSession = (tx, { tokenHash }) => deleteSession(tx, { tokenHash }
 /** Ends a person's sessions, but for the one whose token hash is `keep`. */
 export const endSessions = (tx, userId, keep = "") => deleteOtherSessions(tx, { userId, keep });
 
+export const endAllSessions = (tx) => tx.deleteFrom("sessions").execute();
+
 /** Shortens the sessions that a clock set ahead made longer than any can be at `now`. */
 export const capSessions = (tx, now) =>
   tx

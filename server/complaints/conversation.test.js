@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { accepted, refused, tally, times } from "../testing/client.js";
+import { accepted, refused, times } from "../testing/client.js";
 import { describeOnEachDatabase } from "../testing/databases.js";
 import { setSite } from "../testing/people.js";
 import { freezeClock, startServer } from "../testing/server.js";
@@ -35,8 +35,8 @@ describeOnEachDatabase("A complaint's conversation", (backend) => {
 
   test("stops a person at 200 notes in 24 hours", async (t) => {
     const { server, operator, supervisor, complaint } = await start(t);
-    const answers = await times(201, () => server.reply(operator, complaint, "x"));
-    assert.deepEqual(tally(answers), { 201: 200, 429: 1 });
+    for (let n = 0; n < 200; n++) await accepted(server.reply(operator, complaint, "x"));
+    await refused(server.reply(operator, complaint, "x"), "TOO_MANY_ATTEMPTS");
     await accepted(server.reply(supervisor, complaint, "x"));
   });
 
