@@ -57,7 +57,7 @@ function emptyMarkOf(facts) {
   if (date > today && !locked) return null;
   const mayStillCome = () =>
     date === today || (shift !== null && now < shiftSpan(date, shift, offsets).end);
-  if (!closed && !locked && mayStillCome()) return MARK.EXPECTED;
+  if (!closed && mayStillCome()) return MARK.EXPECTED;
   return weeklyOff === null || date < facts.accountMadeOn ? MARK.NO_RECORD : MARK.ABSENT;
 }
 
@@ -110,7 +110,7 @@ function markedWork(facts, terms) {
     const mark = idleMark(terms, Boolean(leave));
     return { mark, periods: [], spans: [], corrected: Boolean(times) || mark === MARK.LEAVE };
   }
-  const unfinished = facts.closed || facts.locked ? MARK.UNSETTLED : MARK.AT_WORK;
+  const unfinished = facts.closed ? MARK.UNSETTLED : MARK.AT_WORK;
   return {
     mark: checkOut ? MARK.PRESENT : unfinished,
     periods: [

@@ -3,7 +3,8 @@ import { factsOfDays } from "../../attendance/entries.js";
 import { findCorrections } from "../../corrections/records.js";
 import { batchesOf } from "../../db/batches.js";
 
-const PEOPLE_A_PAGE = 100;
+// Few enough that a page's rows are garbage before the collector would promote them.
+const PEOPLE_A_PAGE = 20;
 
 export const ADMINISTRATOR = "Administrator";
 

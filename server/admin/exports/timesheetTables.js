@@ -22,8 +22,8 @@ const FILL = {
 const FLAG_WORDS = { [FLAG.OUTSIDE_SITE]: "Outside the site", [FLAG.MOCKED]: "Simulated location" };
 
 const LEGEND = [
-  ...Object.entries(LETTER).map(([mark, letter]) => `${letter} = ${MEANING[mark]}`),
-  "Blank = not employed here, or not over yet",
+  ...Object.entries(LETTER).map(([mark, letter]) => `${MEANING[mark]} (${letter})`),
+  "Blank: not employed here, or not over yet",
 ].join("     ");
 
 const CENTRED = { horizontal: "center" };
@@ -50,15 +50,18 @@ function columnsOver(fields) {
     (style, convert = (value) => value) =>
     (value) => ({ value: value === null ? null : convert(value), style });
   return {
-    text: (field, heading, width, convert) =>
-      column(field, heading, width, LEFT_HEADING, styled(TEXT, convert)),
+    text: (field, heading, width, convert) => ({
+      ...column(field, heading, width, LEFT_HEADING, styled(TEXT, convert)),
+      wraps: true,
+    }),
     letter: (field, heading, width) =>
       column(field, heading, width, CENTRED_HEADING, (value) => ({
         value,
         style: STYLE_OF_LETTER[value] ?? CENTRED_TEXT,
       })),
     number: (field, heading, width, { format = "0", convert, upright } = {}) => {
-      const style = cellStyle({ format, horizontal: "right" });
+      // "_)" keeps a bracket's width clear of the border.
+      const style = cellStyle({ format: `${format}_)`, horizontal: "right" });
       const heads = upright ? UPRIGHT_HEADING : CENTRED_HEADING;
       return column(field, heading, width, heads, styled(style, convert));
     },
@@ -66,25 +69,25 @@ function columnsOver(fields) {
 }
 
 const whoColumns = ({ text }) => [
-  text("employeeCode", "Employee ID", 12),
-  text("name", "Name", 22),
-  text("department", "Department", 14),
-  text("site", "Site", 13),
+  text("employeeCode", "Employee ID", 20),
+  text("name", "Name", 26),
+  text("department", "Department", 24),
+  text("site", "Site", 24),
 ];
 
 function summaryTable(dates) {
   const make = columnsOver(summaryColumns(dates));
-  const days = (field, heading) => make.number(field, heading, 3.8, { upright: true });
-  const minutes = (field, heading) => make.number(field, heading, 6.5, { upright: true });
+  const days = (field, heading) => make.number(field, heading, 4, { upright: true });
+  const minutes = (field, heading) => make.number(field, heading, 7.5, { upright: true });
   const hours = (field, heading) =>
-    make.number(field, heading, 7, {
+    make.number(field, heading, 8, {
       upright: true,
       format: "0.00",
       convert: (count) => count / 60,
     });
   return {
     name: "Timesheet",
-    headingHeight: 84,
+    headingHeight: 96,
     columns: [
       ...whoColumns(make),
       ...dates.map((date) => {
@@ -119,21 +122,21 @@ function dailyTable() {
       .join(", ");
   return {
     name: "Daily",
-    headingHeight: 30,
+    headingHeight: 32,
     filters: true,
     columns: [
       ...whoColumns(make),
-      make.number("date", "Date", 12, asDate),
+      make.number("date", "Date", 13, asDate),
       make.letter("mark", "Mark", 8),
-      make.text("shift", "Shift", 12),
-      make.number("from", "From", 13, asTime),
-      make.number("to", "To", 13, asTime),
+      make.text("shift", "Shift", 14),
+      make.number("from", "From", 14, asTime),
+      make.number("to", "To", 14, asTime),
       make.number("minutesWorked", "Minutes worked", 11),
       make.number("lateMinutes", "Minutes late", 11),
       make.number("overtimeMinutes", "Overtime minutes", 12),
-      make.text("flags", "Flags", 17, inWords),
-      make.text("correctedBy", "Corrected by", 16),
-      make.text("reason", "Reason", 28),
+      make.text("flags", "Flags", 22, inWords),
+      make.text("correctedBy", "Corrected by", 20),
+      make.text("reason", "Reason", 36),
     ],
   };
 }
