@@ -157,7 +157,7 @@ describe("The end of a session", () => {
     "%j signs nobody out",
     async (fault) => {
       await launchAs(operator);
-      standIn.upset("getToday", fault);
+      standIn.upset("getToday", fault, fault);
       standIn.upset("getMe", fault);
       await pullToRefresh("workday-page");
       await wait(15_000);
