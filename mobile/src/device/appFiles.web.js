@@ -1,3 +1,4 @@
+import { stopTogether } from "../utils/stopTogether";
 import { onForeground } from "./foreground";
 
 // A page served over plain HTTP has none.
@@ -27,6 +28,5 @@ export function watchForRelease() {
   const check = () => workers.ready.then((registration) => registration.update()).catch(() => {});
   if (workers.controller) check();
   // An app on the home screen can stay open for weeks.
-  const stopChecking = onForeground(check);
-  return () => [stop(), stopChecking()];
+  return stopTogether(stop, onForeground(check));
 }

@@ -1,27 +1,36 @@
 // Records are kept where the token is: in the tab, or in the browser if the person asked for that.
-const LASTING = "oag.lasting";
-const PERSONAL_KEY = /^oag\.(cache|unsent)\./;
+export const SESSION_KEY = "oag.session";
+export const LASTING_KEY = "oag.lasting";
+
+const personalKeysIn = (storage) =>
+  Object.keys(storage).filter((key) => /^oag\.(session$|cache\.|unsent\.)/.test(key));
 
 let area = null;
 
 const currentArea = () =>
   (area ??=
-    !sessionStorage.getItem("oag.session") && localStorage.getItem(LASTING)
+    !sessionStorage.getItem(SESSION_KEY) && localStorage.getItem(LASTING_KEY)
       ? localStorage
       : sessionStorage);
 
 export const isLasting = () => currentArea() === localStorage;
 
-/** Moves this tab's records, so that a draft follows its writer's new choice. */
+/** Moves what is stored, so that a draft follows its writer's new choice. */
 export function chooseArea(lasting) {
   const [from, to] = lasting ? [sessionStorage, localStorage] : [localStorage, sessionStorage];
-  for (const key of Object.keys(from).filter((each) => PERSONAL_KEY.test(each))) {
+  for (const key of personalKeysIn(from)) {
     to.setItem(key, from.getItem(key));
     from.removeItem(key);
   }
-  if (lasting) localStorage.setItem(LASTING, "yes");
-  else localStorage.removeItem(LASTING);
+  if (lasting) localStorage.setItem(LASTING_KEY, "yes");
+  else localStorage.removeItem(LASTING_KEY);
   area = to;
+}
+
+export function emptyBothAreas() {
+  for (const storage of [sessionStorage, localStorage]) {
+    personalKeysIn(storage).forEach((key) => storage.removeItem(key));
+  }
 }
 
 export const keyValue = {

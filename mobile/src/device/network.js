@@ -1,5 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 
+import { stopTogether } from "../utils/stopTogether";
 import { onForeground } from "./foreground";
 
 /** Reports whether there is a network at all; the server may be on one with no internet. */
@@ -10,8 +11,5 @@ export function watchNetwork(listener) {
   );
   // NetInfo misses changes made while the app is in the background.
   const stopRefreshing = onForeground(() => NetInfo.refresh());
-  return () => {
-    stopListening();
-    stopRefreshing();
-  };
+  return stopTogether(stopListening, stopRefreshing);
 }

@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { Keyboard, StyleSheet, Text, View } from "react-native";
+import { Keyboard, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useSignInForm } from "../components/account/useSignInForm";
@@ -19,8 +19,12 @@ import { surfaces } from "../constants/surfaces";
 import { textStyles } from "../constants/textStyles";
 import { t } from "../utils/text";
 
+// Below this, a full-size heading would push the button and its errors out of sight.
+const SHORT_WINDOW = 700;
+
 export default function SignInScreen() {
   const insets = useSafeAreaInsets();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW;
   const form = useSignInForm();
   const scroller = useRef(null);
   const password = useRef(null);
@@ -38,17 +42,18 @@ export default function SignInScreen() {
         onContentSizeChange={keepButtonInSight}
         contentStyle={[
           styles.page,
-          { paddingTop: insets.top + space.xl, paddingBottom: insets.bottom + space.gutter },
+          isShort && styles.shortPage,
+          { paddingTop: insets.top + space.gutter, paddingBottom: insets.bottom + space.gutter },
         ]}
       >
         <View style={styles.brand}>
-          <View style={surfaces.disc(76, palette.card)}>
-            <Icon name="location" color={palette.navy} size={38} />
+          <View style={surfaces.disc(isShort ? 48 : 76, palette.card)}>
+            <Icon name="location" color={palette.navy} size={isShort ? 26 : 38} />
           </View>
           <Text role="heading" aria-level={1} style={styles.title}>
             {t("signIn.appName")}
           </Text>
-          <Text style={styles.subtitle}>{t("signIn.tagline")}</Text>
+          {!isShort && <Text style={styles.subtitle}>{t("signIn.tagline")}</Text>}
         </View>
 
         <View style={surfaces.card}>
@@ -90,6 +95,7 @@ export default function SignInScreen() {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: space.xl, justifyContent: "center" },
+  shortPage: { gap: space.md },
   brand: { alignItems: "center", gap: space.sm },
   centred: { textAlign: "center" },
   title: { color: palette.onNavy, fontSize: 24, fontWeight: "800", textAlign: "center" },

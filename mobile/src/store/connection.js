@@ -2,6 +2,7 @@ import { create } from "zustand";
 
 import { onForeground } from "../device/foreground";
 import { watchNetwork } from "../device/network";
+import { stopTogether } from "../utils/stopTogether";
 
 const useConnection = create(() => ({ online: true }));
 
@@ -13,9 +14,8 @@ export const trackConnection = () => watchNetwork((online) => useConnection.setS
 
 /** Calls `listener` on reconnecting, and on foreground with a network. Returns a way to stop. */
 export function onBackInTouch(listener) {
-  const stops = [
+  return stopTogether(
     onForeground(() => isOnline() && listener()),
     useConnection.subscribe((now, before) => now.online && !before.online && listener()),
-  ];
-  return () => stops.forEach((stop) => stop());
+  );
 }

@@ -13,6 +13,7 @@ import {
   signOutOtherTabs,
   watchOtherTabs,
 } from "../device/keptSession";
+import { stopTogether } from "../utils/stopTogether";
 import { withTimeout } from "../utils/withTimeout";
 import { switchAccount } from "./account";
 import { forgetAll, forgetFirstRelease } from "./cache";
@@ -82,13 +83,12 @@ export function trackSession() {
   mayRestore = true;
   forgetFirstRelease();
   restoreSession();
-  const stops = [
+  return stopTogether(
     onForeground(() => (mayRestore ? restoreSession() : refreshProfile())),
     watchOtherTabs(signOutHere),
     trackOfflineCopy(),
     trackSubmissions(),
-  ];
-  return () => stops.forEach((stop) => stop());
+  );
 }
 
 export async function refreshProfile() {
@@ -98,19 +98,20 @@ export async function refreshProfile() {
 
 export const dismissSessionError = () => useSession.setState({ error: null });
 
-/** Never rejects: a refusal becomes the session's `error`. `lasting` is a browser's choice. */
+/** A refusal becomes the session's `error`. `lasting` is a browser's choice. */
 export async function signIn({ employeeCode, password, lasting }) {
   mayRestore = false;
   dismissSessionError();
-  try {
-    const { token, role, user } = await postSignIn({ employeeCode, password });
-    const session = { token, userId: user.id, role };
-    await withTimeout(keepSession(session, lasting), KEYCHAIN_TIMEOUT_MS);
-    await beginSession(session, user);
-  } catch (error) {
+  const { token, role, user, error } = await postSignIn({ employeeCode, password }).catch(
+    (error) => ({ error }),
+  );
+  if (error) {
     useSession.setState({ error });
-    if (error.code === ERROR.ACCOUNT_DISABLED) await deleteUnsentWork();
+    return error.code === ERROR.ACCOUNT_DISABLED ? deleteUnsentWork() : null;
   }
+  const session = { token, userId: user.id, role };
+  await withTimeout(keepSession(session, lasting), KEYCHAIN_TIMEOUT_MS);
+  return beginSession(session, user);
 }
 
 /** Wipes the phone at once; telling the server is best effort, so that this works offline. */

@@ -1,4 +1,5 @@
 // One stored value holds the answers and their records, so that they always agree.
+import { stopTogether } from "../../utils/stopTogether";
 import { recall, remember } from "../cache";
 import { firstPageOf } from "./paging";
 import { continueStampsAfter, latestFirst, LOOSE_RECORDS, useReads } from "./state";
@@ -59,5 +60,5 @@ export function trackOfflineCopy() {
     // The initial state is an account that has ended, or whose copy is still to be loaded.
     if (now !== useReads.getInitialState()) timer = setTimeout(() => remember(NAME, copyOf(now)));
   });
-  return () => [clearTimeout(timer), stopListening()];
+  return stopTogether(stopListening, () => clearTimeout(timer));
 }

@@ -1,5 +1,6 @@
 // Finds out what became of a request whose answer was lost. It only ever reads.
 import { getSubmission } from "../../api/calls/account";
+import { stopTogether } from "../../utils/stopTogether";
 import { onAccountReset } from "../account";
 import { isOnline, onBackInTouch } from "../connection";
 import { markStale } from "../reads";
@@ -91,7 +92,4 @@ export function resumeSubmissions() {
 }
 
 /** Settles on reconnecting and on foreground. Returns a way to stop. */
-export function trackSubmissions() {
-  const stopListening = onBackInTouch(settleAll);
-  return () => [stopListening(), stopAll()];
-}
+export const trackSubmissions = () => stopTogether(onBackInTouch(settleAll), stopAll);
