@@ -13,7 +13,6 @@ import { setBearer } from "./bearer";
 import http from "./http";
 
 jest.mock("../device/crashReports", () => ({ reportCrash: jest.fn() }));
-jest.mock("../device/serverAddress", () => ({ serverAddress: jest.fn() }));
 
 const calls = Object.assign(
   {},

@@ -1,5 +1,7 @@
 import { serverAddress } from "./serverAddress";
 
+jest.unmock("./serverAddress");
+
 jest.mock("expo-constants", () => ({ expoConfig: { hostUri: "laptop.test:8081" } }));
 
 afterEach(() => {

@@ -6,8 +6,6 @@ import { standIn } from "../standIns/api";
 import * as standInAccount from "../standIns/calls/account";
 import { startRealServer } from "./realServer";
 
-jest.mock("../../src/device/serverAddress", () => ({ serverAddress: jest.fn() }));
-
 const person = (employeeCode, role, supervisorCode = "") => ({
   ...{ employeeCode, name: `Test ${employeeCode}`, role },
   ...{ department: "Stores", site: `Site ${employeeCode}`, supervisorCode },

@@ -10,8 +10,6 @@ import { device } from "../fakes/device";
 import { startRealServer } from "./realServer";
 import { network } from "./steps";
 
-jest.mock("../../src/device/serverAddress", () => ({ serverAddress: jest.fn() }));
-
 export * from "./steps";
 
 const send = getAdapter("http");

@@ -7,6 +7,9 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// With no address, a request goes nowhere unless its test has named a server of its own.
+jest.mock("../../src/device/serverAddress", () => ({ serverAddress: jest.fn() }));
+
 // The real icon loads its font after mounting, outside any test's control.
 jest.mock("@expo/vector-icons/Ionicons", () => {
   const glyphs = require("../../plugins/iconSubset").usedGlyphs();

@@ -1,6 +1,7 @@
 import { ERROR } from "@oag/rules";
 
 import { isInBackground } from "../../device/foreground";
+import { stopTogether } from "../../utils/stopTogether";
 import { isOnline, onBackInTouch } from "../connection";
 import { fetchNextPage, fetchRows, withNextPage } from "./paging";
 import { shapeOf } from "./shapes";
@@ -94,8 +95,7 @@ export function defineResource(declaration) {
   function startWatching(params) {
     const update = () => isOnline() && refresh(params);
     const timer = refreshEveryMs && setInterval(() => isInBackground() || update(), refreshEveryMs);
-    const stopListening = onBackInTouch(update);
-    const stop = () => [clearInterval(timer), stopListening()];
+    const stop = stopTogether(onBackInTouch(update), () => clearInterval(timer));
     return { count: 0, staleOn, refresh: update, stop };
   }
 
