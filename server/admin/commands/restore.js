@@ -1,6 +1,7 @@
 import { renameSync, rmSync } from "node:fs";
 import path from "node:path";
 import { hasAccounts } from "../../auth/accounts.js";
+import { endAllSessions } from "../../auth/sessions.js";
 import { administer } from "../../changeLog/administer.js";
 import { applyMigrations, readSchemaVersion, SCHEMA_VERSION } from "../../db/migrate.js";
 import { connect, failureTo, MissingDatabase, upgradeDatabase } from "../../db/open.js";
@@ -32,7 +33,7 @@ const refuseIfInUse = (settings) =>
 const finishRestore = (db, backup) =>
   administer(db, "restore", async (tx, log) => {
     // Sessions that ended after the backup was taken must not come back to life.
-    await tx.deleteFrom("sessions").execute();
+    await endAllSessions(tx);
     log({ subject: "database", field: "backup", to: backup });
   });
 
