@@ -23,17 +23,19 @@ export function isTimeZone(name) {
 
 const REMEMBERED_MAX = 10_000;
 
-/** Keeps the results of `work`, whose arguments are text or numbers. Nobody may change them. */
+/** Keeps the results of `work`, whose arguments are no objects. Nobody may change them. */
 export function remembered(work) {
+  // A map for each argument in turn, which is several times quicker than joining them into a key.
   const results = new Map();
+  let count = 0;
   return (...parameters) => {
-    const key = parameters.join(" ");
-    let result = results.get(key);
-    if (result === undefined) {
-      if (results.size === REMEMBERED_MAX) results.clear();
-      results.set(key, (result = work(...parameters)));
+    let node = results;
+    for (const parameter of parameters) {
+      node = node.get(parameter) ?? node.set(parameter, new Map()).get(parameter);
     }
-    return result;
+    if (node.result !== undefined) return node.result;
+    if (++count % REMEMBERED_MAX === 0) results.clear();
+    return (node.result = work(...parameters));
   };
 }
 

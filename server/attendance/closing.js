@@ -1,5 +1,7 @@
 // Closing days: by the job when their time comes, and early by `day close`.
+import { sql } from "kysely";
 import { DAY_STATE, monthOf } from "#rules";
+import { prepare } from "../db/executor.js";
 import { PlainError } from "../errors.js";
 import { findPostedAt } from "../postings/timeline.js";
 import { isMonthLocked } from "../sites/lockedMonths.js";
@@ -12,9 +14,31 @@ import {
   saveEarlyClosings,
 } from "./earlyClosings.js";
 import { readPeopleFor } from "./entries.js";
-import { closeDueBatch, CLOSING_BATCH, findRecordedAt, saveClosedAt } from "./records.js";
+import { findRecordedAt, saveClosedAt } from "./records.js";
 import { scheduledClosing, scheduleOn } from "./schedule.js";
 import { workdayAt, workdayOn } from "./workday.js";
+
+// Small enough that punches wait only a moment for each batch.
+const BATCH_SIZE = 500;
+
+const closeDueBatch = prepare((db, $) =>
+  db
+    .updateTable("attendanceDays")
+    .set((eb) => ({ closedAt: eb.ref("closesAt") }))
+    .where((eb) =>
+      eb(
+        eb.refTuple("userId", "date"),
+        "in",
+        eb
+          .selectFrom("attendanceDays")
+          .select(["userId", "date"])
+          .where("closedAt", "is", null)
+          .where("closesAt", "<=", $.now)
+          .limit(sql.lit(BATCH_SIZE)),
+      ),
+    )
+    .returning("date"),
+);
 
 /** Writes the closing of every recorded day that is due, however old. Returns how many. */
 export async function closeDueDays(db) {
@@ -22,7 +46,7 @@ export async function closeDueDays(db) {
   for (;;) {
     const closed = await db.write((tx) => closeDueBatch(tx, { now: Date.now() }));
     total += closed.length;
-    if (closed.length < CLOSING_BATCH) return total;
+    if (closed.length < BATCH_SIZE) return total;
   }
 }
 

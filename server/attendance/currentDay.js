@@ -1,7 +1,7 @@
 import { readTimeline } from "../postings/timeline.js";
-import { currentDateAt, dayOn, rangeAround, recentRange } from "./days.js";
+import { currentDateAt, dayOn, decidingRecords, rangeAround, recentRange } from "./days.js";
 import { EVERYONE, readEarlyClosings } from "./earlyClosings.js";
-import { readRecords } from "./records.js";
+import { readLatest } from "./records.js";
 
 export { rangeAround };
 
@@ -10,10 +10,10 @@ export function addRecords(people, records) {
 }
 
 /**
- * The people of days.js, by id, each with their recent records and `today`, their current date.
+ * The people of days.js, by id, each with `today`, their current date, and the records behind it.
  * `timelines` maps ids to timelines that cover `rangeAround(now)`, saved or not.
  */
-export async function readPeople(executor, timelines, now, read = readRecords) {
+export async function readPeople(executor, timelines, now, read = readLatest) {
   const userIds = [...timelines.keys()];
   const range = recentRange(now);
   const closings = await readEarlyClosings(executor, userIds, range.from);
@@ -22,7 +22,8 @@ export async function readPeople(executor, timelines, now, read = readRecords) {
     people.set(userId, { userId, timeline, records: new Map(), earlyClosings: [], today: null });
   }
   for (const closing of closings) people.get(closing.userId)?.earlyClosings.push(closing);
-  addRecords(people, await read(executor, userIds, range));
+  const search = { ...range, ...decidingRecords(timelines.values(), now) };
+  addRecords(people, await read(executor, userIds, search));
 
   const forEveryone = closings.filter(({ userId }) => userId === EVERYONE);
   for (const person of people.values()) {

@@ -1,6 +1,6 @@
 // How a person's dates read, and which is the current one. A "person" here is `{userId, timeline,
 // records, earlyClosings}`, where `records` maps dates to what records.js gives.
-import { DAY_STATE, daysIn, HOUR_MS } from "#rules";
+import { DAY_STATE, HOUR_MS } from "#rules";
 import { EVERYONE } from "./earlyClosings.js";
 import { closedAtOf, stateOf } from "./records.js";
 import {
@@ -132,6 +132,19 @@ export function currentDateAt(person, now) {
   return latest?.date > date ? latest.date : date;
 }
 
+/**
+ * Which of the recent records `currentDateAt` needs for these timelines: those dated `since` or
+ * later, and those that close after `closesAfter`. The current day's own is among them.
+ */
+export function decidingRecords(timelines, now) {
+  let since = recentRange(now).to;
+  for (const timeline of timelines) {
+    const date = dateByShift(timeline, calendarDateAt(timeline, now), now) ?? siteDateAt(timeline, now);
+    if (date < since) since = date;
+  }
+  return { since, closesAfter: now - CURRENT_AFTER_FINISH_MS };
+}
+
 /** Every instant at which a rule of `currentDateAt` begins or ceases to name this date. */
 function turningPointsOf(person, date) {
   const { midnight, workday, shift } = scheduleOn(person.timeline, date);
@@ -152,9 +165,11 @@ function turningPointsOf(person, date) {
 /** When the clock alone will have made another date the current one; `now` if one is already. */
 export function nextChangeAt(person, current, now) {
   if (currentDateAt(person, now) !== current) return now;
-  return daysIn({ from: utcDayNear(now, -3), to: utcDayNear(now, 4) })
-    .flatMap((date) => turningPointsOf(person, date))
-    .filter((instant) => instant > now)
-    .sort((first, second) => first - second)
-    .find((instant) => currentDateAt(person, instant) !== current);
+  const instants = [];
+  for (let days = -3; days <= 4; days++) {
+    for (const instant of turningPointsOf(person, utcDayNear(now, days))) {
+      if (instant > now) instants.push(instant);
+    }
+  }
+  return Float64Array.from(instants).sort().find((instant) => currentDateAt(person, instant) !== current);
 }

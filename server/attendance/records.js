@@ -7,8 +7,6 @@ import { columns, prepare } from "../db/executor.js";
 import { ALWAYS } from "../postings/stretches.js";
 
 const PAGE_SIZE = 250;
-// Small enough that punches wait only a moment for each batch.
-export const CLOSING_BATCH = 500;
 
 /**
  * The clock decides, so that a late job changes no answer, and a closing written by a clock that
@@ -65,10 +63,11 @@ function toRecords(rows) {
   return records;
 }
 
+// Every day has a punch. The join is a left one so that SQLite starts from the days.
 const selectPunches = (db, fields, days = "attendanceDays as days") =>
   db
     .selectFrom(days)
-    .innerJoin("punches", (join) =>
+    .leftJoin("punches", (join) =>
       join.onRef("punches.userId", "=", "days.userId").onRef("punches.date", "=", "days.date"),
     )
     .select(["days.userId", "days.date", ...DAY_FIELDS, "kind", ...fields]);
@@ -81,22 +80,13 @@ const ofPeople = (db, $, fields) =>
     .orderBy("days.userId")
     .orderBy("days.date");
 
-const hasNoCheckOut = (eb) =>
-  eb.not(
-    eb.exists(
-      eb
-        .selectFrom("punches as others")
-        .select("others.kind")
-        .whereRef("others.userId", "=", "days.userId")
-        .whereRef("others.date", "=", "days.date")
-        .where("others.kind", "=", sql.lit("checkOut")),
-    ),
-  );
+// The column repeats what the punches say, so that these days are found without a join.
+const hasNoCheckOut = sql`"checkedOut" = 0`;
 
 function recordReader(build) {
   const rowsOf = prepare(build);
-  return async (executor, userIds, { from, to }) =>
-    toRecords(await rowsOf(executor, { userIds: JSON.stringify(userIds), from, to }));
+  return async (executor, userIds, search) =>
+    toRecords(await rowsOf(executor, { userIds: JSON.stringify(userIds), ...search }));
 }
 
 /** `(executor, userIds, range)`. Their punches hold only what counting a day needs. */
@@ -104,6 +94,13 @@ export const readRecords = recordReader((db, $) => ofPeople(db, $, COUNTED_FIELD
 
 /** Like `readRecords`, with whole punches. */
 export const readEvidence = recordReader((db, $) => ofPeople(db, $, EVIDENCE_FIELDS));
+
+/** Like `readRecords`, for the days from `since` on, and earlier ones that close after `closesAfter`. */
+export const readLatest = recordReader((db, $) =>
+  ofPeople(db, $, COUNTED_FIELDS).where((eb) =>
+    eb("days.date", ">=", $.since).or("closesAt", ">", $.closesAfter),
+  ),
+);
 
 /** Like `readRecords`, for the days without a check-out. */
 export const readUnfinished = recordReader((db, $) =>
@@ -184,51 +181,27 @@ export const findEarlierCheckIns = prepare((db, $) =>
     .limit($.count),
 );
 
+/** `(tx, day)`, ahead of its check-in. */
 export const insertDay = prepare((db) =>
   db
     .insertInto("attendanceDays")
-    .values(columns("userId", "date", "siteId", "timeZone", "closesAt")),
+    .values({ ...columns("userId", "date", "siteId", "timeZone", "closesAt"), checkedOut: 0 }),
 );
+
+const updateDay = (db, $, changes) =>
+  db.updateTable("attendanceDays").set(changes).where("userId", "=", $.userId).where("date", "=", $.date);
+
+const markCheckedOut = prepare((db, $) => updateDay(db, $, { checkedOut: 1 }));
+
+/** `(tx, {userId, date, closedAt})` */
+export const saveClosedAt = prepare((db, $) => updateDay(db, $, columns("closedAt")));
 
 const insertPunchRow = prepare((db) =>
   db.insertInto("punches").values(columns("userId", "date", "kind", ...EVIDENCE_FIELDS)),
 );
 
-export const insertPunch = (tx, { userId, date }, kind, punch) =>
-  insertPunchRow(tx, {
-    ...punch,
-    userId,
-    date,
-    kind,
-    mocked: Number(punch.mocked),
-    photoId: punch.photoRef,
-  });
-
-/** `(tx, {userId, date, closedAt})` */
-export const saveClosedAt = prepare((db, $) =>
-  db
-    .updateTable("attendanceDays")
-    .set(columns("closedAt"))
-    .where("userId", "=", $.userId)
-    .where("date", "=", $.date),
-);
-
-/** `(tx, {now})`: writes the closing of some days that are due, and gives a row for each. */
-export const closeDueBatch = prepare((db, $) =>
-  db
-    .updateTable("attendanceDays")
-    .set((eb) => ({ closedAt: eb.ref("closesAt") }))
-    .where((eb) =>
-      eb(
-        eb.refTuple("userId", "date"),
-        "in",
-        eb
-          .selectFrom("attendanceDays")
-          .select(["userId", "date"])
-          .where("closedAt", "is", null)
-          .where("closesAt", "<=", $.now)
-          .limit(sql.lit(CLOSING_BATCH)),
-      ),
-    )
-    .returning("date"),
-);
+export async function insertPunch(tx, { userId, date }, kind, punch) {
+  const stored = { mocked: Number(punch.mocked), photoId: punch.photoRef };
+  await insertPunchRow(tx, { ...punch, ...stored, userId, date, kind });
+  if (kind === "checkOut") await markCheckedOut(tx, { userId, date });
+}

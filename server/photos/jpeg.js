@@ -19,7 +19,7 @@ export async function checkPhoto(base64) {
   const isBase64 = jpeg.toString("base64") === base64.padEnd(Math.ceil(base64.length / 4) * 4, "=");
   if (!isBase64 || !jpeg.subarray(0, 3).equals(JPEG_START)) return { problem: NOT_A_JPEG };
   try {
-    const image = sharp(jpeg);
+    const image = sharp(jpeg, { ignoreIcc: true });
     const { width, height } = await image.metadata();
     if (Math.max(width, height) > PHOTO_SIDE_MAX) return { problem: TOO_MANY_PIXELS };
     // The last pixel comes only after every row has decoded, which a cut-off photo cannot do.

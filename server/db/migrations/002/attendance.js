@@ -36,10 +36,11 @@ const splitOnSqlite = [
     "timeZone" text NOT NULL,
     "closesAt" bigint NOT NULL,
     "closedAt" bigint,
+    "checkedOut" integer NOT NULL,
     PRIMARY KEY ("userId", date)
   ) WITHOUT ROWID`,
-  `INSERT INTO "newDays" SELECT "userId", date, "siteId", "timeZone", "closesAt", "closedAt"
-    FROM "attendanceDays" ORDER BY 1, 2`,
+  `INSERT INTO "newDays" SELECT "userId", date, "siteId", "timeZone", "closesAt", "closedAt",
+    "checkOutAt" IS NOT NULL FROM "attendanceDays" ORDER BY 1, 2`,
   `CREATE TABLE punches (${PUNCH_COLUMNS}, ${PUNCH_KEY}, ${PUNCH_DAY}) WITHOUT ROWID`,
   COPY_PUNCHES,
   `DROP TABLE "attendanceDays"`,
@@ -53,7 +54,10 @@ const splitOnPostgres = [
   `CREATE TABLE punches (${PUNCH_COLUMNS})`,
   COPY_PUNCHES,
   `ALTER TABLE punches ADD ${PUNCH_KEY}, ADD ${PUNCH_DAY}`,
-  `ALTER TABLE "attendanceDays"
+  // The default spares nearly every row a rewrite.
+  `ALTER TABLE "attendanceDays" ADD "checkedOut" integer NOT NULL DEFAULT 1`,
+  `UPDATE "attendanceDays" SET "checkedOut" = 0 WHERE "checkOutAt" IS NULL`,
+  `ALTER TABLE "attendanceDays" ALTER "checkedOut" DROP DEFAULT,
     ${["checkIn", "checkOut"].flatMap(oldColumns).map((column) => `DROP ${column}`)}`,
   `ANALYZE punches`,
 ];
