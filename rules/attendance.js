@@ -31,10 +31,6 @@ export const PHOTO_SIDE_MAX = 2048;
 export const punchRefusal = (kind, state) =>
   state === PUNCH[kind].from ? null : message(`punch.refused.${state}`);
 
-/** Whole minutes between two instants, given as milliseconds or ISO text. */
-export const minutesWorked = (checkInAt, checkOutAt) =>
-  Math.max(0, Math.floor((new Date(checkOutAt) - new Date(checkInAt)) / 60_000));
-
 const isWithin = (degrees, limit) => Number.isFinite(degrees) && Math.abs(degrees) <= limit;
 
 function photoProblem(photo) {

@@ -1,6 +1,6 @@
 // An "instant" is milliseconds since 1970, always taken from this process's clock.
 import { tzOffset } from "@date-fns/tz";
-import { DAY_MS, MINUTE_MS, utcDayAt } from "#rules";
+import { DAY_MS, instantOfLocal, MINUTE_MS, utcDayAt } from "#rules";
 
 export const isoOrNull = (instant) => (instant === null ? null : new Date(instant).toISOString());
 
@@ -68,23 +68,12 @@ export function offsetAt(instant, timeZone) {
   return instant < changesAt ? before : after;
 }
 
-const offsetMs = (timeZone, instant) => Math.round(offsetAt(instant, timeZone) * MINUTE_MS);
-
 /** The calendar day, as yyyy-mm-dd, that `instant` falls on in the zone. */
-export const dayAt = (instant, timeZone) => utcDayAt(instant + offsetMs(timeZone, instant));
+export const dayAt = (instant, timeZone) =>
+  utcDayAt(instant + offsetAt(instant, timeZone) * MINUTE_MS);
 
-/**
- * When the zone's clocks show `clockTime` (HH:MM) on `day`. A time that daylight saving skips moves
- * forward; a repeated one takes its first occurrence.
- */
-export function instantAt(day, clockTime, timeZone) {
-  const wallClock = Date.parse(`${day}T${clockTime}:00Z`);
-  const [byEarlierOffset, byLaterOffset] = [-DAY_MS, DAY_MS].map(
-    (shift) => wallClock - offsetMs(timeZone, wallClock + shift),
-  );
-  if (byEarlierOffset === byLaterOffset) return byEarlierOffset;
-  const showsIt = (instant) => instant + offsetMs(timeZone, instant) === wallClock;
-  return [byEarlierOffset, byLaterOffset].find(showsIt) ?? byEarlierOffset;
-}
+/** When the zone's clocks show `clockTime` (HH:MM) on `day`. */
+export const instantAt = (day, clockTime, timeZone) =>
+  instantOfLocal(`${day}T${clockTime}`, offsetsAround(day, timeZone));
 
 export const startOfDay = (day, timeZone) => instantAt(day, "00:00", timeZone);

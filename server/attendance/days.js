@@ -139,7 +139,8 @@ export function currentDateAt(person, now) {
 export function decidingRecords(timelines, now) {
   let since = recentRange(now).to;
   for (const timeline of timelines) {
-    const date = dateByShift(timeline, calendarDateAt(timeline, now), now) ?? siteDateAt(timeline, now);
+    const date =
+      dateByShift(timeline, calendarDateAt(timeline, now), now) ?? siteDateAt(timeline, now);
     if (date < since) since = date;
   }
   return { since, closesAfter: now - CURRENT_AFTER_FINISH_MS };
@@ -171,5 +172,7 @@ export function nextChangeAt(person, current, now) {
       if (instant > now) instants.push(instant);
     }
   }
-  return Float64Array.from(instants).sort().find((instant) => currentDateAt(person, instant) !== current);
+  return Float64Array.from(instants)
+    .sort()
+    .find((instant) => currentDateAt(person, instant) !== current);
 }

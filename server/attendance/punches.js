@@ -14,15 +14,14 @@ const submitPunch = defineSubmission("punch", (executor, caller, dayId) =>
   readAttendanceDay(executor, caller.id, dayId.split("_").at(-1)),
 );
 
-/** What became of a day that the punch named, and that is not the current one. */
-function otherDayRefusal(kind, day) {
+/** What became of a day that the punch named, and that is closed or not the current one. */
+function lateRefusal(kind, day) {
   if (day[kind]) return message(`punch.recorded.${kind}`);
   if (day.state !== DAY_STATE.CLOSED) return message("punch.notCurrentDay");
   return message(day.checkIn ? "punch.closedBeforeCheckOut" : "punch.dayOver");
 }
 
 async function currentDayRefusal(tx, person, kind, day, now) {
-  if (day.state === DAY_STATE.CLOSED && day[kind]) return message(`punch.recorded.${kind}`);
   if (!day.recorded && !person.timeline.employedOn(day.date)) return message("punch.notEmployed");
   if (kind === "checkOut" && day.state === DAY_STATE.NOT_STARTED) {
     const missed = await findMissedCheckOut(tx, person, now);
@@ -31,11 +30,12 @@ async function currentDayRefusal(tx, person, kind, day, now) {
   return punchRefusal(kind, day.state);
 }
 
-async function refuseOutOfTurn(tx, person, kind, day, now) {
+async function refuseOutOfTurn(tx, person, { kind, date }, day, now) {
   const isCurrent = day.date === person.today;
-  const text = isCurrent
-    ? await currentDayRefusal(tx, person, kind, day, now)
-    : otherDayRefusal(kind, day);
+  const isLate = !isCurrent || (date && day.recorded && day.state === DAY_STATE.CLOSED);
+  const text = isLate
+    ? lateRefusal(kind, day)
+    : await currentDayRefusal(tx, person, kind, day, now);
   if (!text) return;
   throw new ApiError(ERROR.WRONG_STATE, {
     text,
@@ -48,7 +48,7 @@ async function punchDay(tx, userId, kind, { date, jpeg, ...fix }) {
   const now = Date.now();
   const person = await readPerson(tx, userId, now, date);
   const day = dayOn(person, date ?? person.today, now);
-  await refuseOutOfTurn(tx, person, kind, day, now);
+  await refuseOutOfTurn(tx, person, { kind, date }, day, now);
   // A locked month has no open day, unless the clock has gone back or the hours have changed.
   if (await isMonthLocked(tx, monthOf(day.date))) throw new ApiError(ERROR.MONTH_LOCKED);
 

@@ -189,7 +189,11 @@ export const insertDay = prepare((db) =>
 );
 
 const updateDay = (db, $, changes) =>
-  db.updateTable("attendanceDays").set(changes).where("userId", "=", $.userId).where("date", "=", $.date);
+  db
+    .updateTable("attendanceDays")
+    .set(changes)
+    .where("userId", "=", $.userId)
+    .where("date", "=", $.date);
 
 const markCheckedOut = prepare((db, $) => updateDay(db, $, { checkedOut: 1 }));
 

@@ -36,6 +36,16 @@ describeOnEachDatabase("A punch that is late or sent again", (backend) => {
     assert.equal(message, "You have not checked in yet");
   });
 
+  test("is told the same while its closed day is still the current one", async (t) => {
+    const { server, operator, at, checkIn } = await start(t, "13 17:59", "18:00");
+    await checkIn("13 17:59");
+    at("13 18:01");
+    const messageOf = async (request) => (await refused(request, "WRONG_STATE")).message;
+    assert.match(await messageOf(server.checkIn(operator, { date })), /^Already recorded/);
+    assert.match(await messageOf(server.checkOut(operator, { date })), /closed before this/);
+    assert.equal(await messageOf(server.checkOut(operator)), "Attendance closed for today");
+  });
+
   test("for any other date is told that nothing was recorded", async (t) => {
     const { server, operator } = await start(t, "14 10:00");
     for (const [asked, state, message] of [

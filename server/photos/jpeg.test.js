@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import sharp from "sharp";
-import { makePhoto } from "../testin./photo.js";
+import { makePhoto } from "../testing/photo.js";
 import { checkPhoto } from "./jpeg.js";
 
 test("a photo of any size is taken whole, and refused if its end is missing", async () => {

@@ -28,7 +28,7 @@ const PUNCH_KEY = `PRIMARY KEY ("userId", date, kind)`;
 const PUNCH_DAY = `FOREIGN KEY ("userId", date) REFERENCES "attendanceDays"`;
 
 // Without a rowid, one person's days lie together on disk.
-const splitOnSqlite = [
+const FOR_SQLITE = [
   `CREATE TABLE "newDays" (
     "userId" text NOT NULL REFERENCES users,
     date text NOT NULL,
@@ -50,7 +50,7 @@ const splitOnSqlite = [
 ];
 
 // Constraints added after the copy are checked in one pass, rather than row by row.
-const splitOnPostgres = [
+const FOR_POSTGRES = [
   `CREATE TABLE punches (${PUNCH_COLUMNS})`,
   COPY_PUNCHES,
   `ALTER TABLE punches ADD ${PUNCH_KEY}, ADD ${PUNCH_DAY}`,
@@ -60,12 +60,15 @@ const splitOnPostgres = [
   `ALTER TABLE "attendanceDays" ALTER "checkedOut" DROP DEFAULT,
     ${["checkIn", "checkOut"].flatMap(oldColumns).map((column) => `DROP ${column}`)}`,
   `ANALYZE punches`,
+  // By default the space of removed photos would be reused only once a fifth of them had gone.
+  `ALTER TABLE photos
+    SET (autovacuum_vacuum_scale_factor = 0, toast.autovacuum_vacuum_scale_factor = 0)`,
 ];
 
 export function upgradeAttendance(tx, dialect) {
   const onPostgres = dialect === "postgres";
   return runAll(tx, [
-    ...(onPostgres ? splitOnPostgres : splitOnSqlite),
+    ...(onPostgres ? FOR_POSTGRES : FOR_SQLITE),
 
     // An empty "userId" stands for everyone at the site who has no shift.
     `CREATE TABLE "earlyClosings" (
