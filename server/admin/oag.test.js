@@ -157,7 +157,7 @@ test("a dry run reports how it read a list and each change, and makes none", asy
     "Ignored columns: Phone",
     'Dates under "DOJ" are read day first',
     '"Working" means employed\n  "Resigned" means left',
-    "E2 (Test New) role: operator; department: Crane; site: Plant; supervisorCode: S2;",
+    "E2 (Test New) role: operator; supervisorCode: S2; site: Plant; department: Crane; joined: 2021-03-25",
     "E1 (Test) supervisorCode: S1 -> S2",
     "E1 (Test) department: Assembly -> Stores, from 2099-01-01",
   ]) {

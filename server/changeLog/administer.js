@@ -1,7 +1,19 @@
 // Every change that the `oag` command makes is logged, in the transaction that makes it.
 import { userInfo } from "node:os";
-import { inBatches } from "../db/batches.js";
+import { prepareInsert } from "../db/batches.js";
 import { newId } from "../db/ids.js";
+
+const insertEntries = prepareInsert("changeLog", [
+  "id",
+  "at",
+  "by",
+  "command",
+  "subject",
+  "userId",
+  "field",
+  "from",
+  "to",
+]);
 
 function systemUser() {
   try {
@@ -23,16 +35,19 @@ export const administer = (db, command, work) =>
   db.write(async (tx) => {
     const changes = [];
     const result = await work(tx, (change) => void changes.push(change));
-    const made = { at: Date.now(), by: systemUser(), command };
-    const toEntry = ({ subject, userId = null, field, from, to }) => ({
-      ...made,
-      id: newId(),
+    const [at, by, commandId] = [Date.now(), systemUser(), newId()];
+    const toEntry = ({ subject, userId = null, field, from, to }, index) => ({
+      // In order within the command. A long import would spend seconds on a random id for each.
+      id: commandId + index.toString(16).padStart(6, "0"),
+      at,
+      by,
+      command,
       subject,
       userId,
       field,
       from: asText(from),
       to: asText(to),
     });
-    await inBatches(changes, (batch) => tx.insertInto("changeLog").values(batch.map(toEntry)));
+    await insertEntries(tx, changes.map(toEntry));
     return result;
   });

@@ -16,9 +16,7 @@ function logPlan(log, { newSites, added, changes }) {
     log({ subject: employeeCode, userId: id, ...change });
   for (const site of newSites) logSiteChanges(log, { site });
   for (const person of added) {
-    for (const [field, to] of Object.entries(person.details)) {
-      if (to !== null) logFor(person, { field, to });
-    }
+    for (const [field, to] of person.details) logFor(person, { field, to });
   }
   const firstDates = new Map();
   for (const { person, field, from, to, during } of changes) {

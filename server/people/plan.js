@@ -3,6 +3,7 @@
 // A row of a staff list also has its `line`, and maybe a `problem`.
 // Requests are judged by where they all end up, so their order makes no difference.
 import { PlainError } from "../errors.js";
+import { POSTING_DEFAULTS } from "../postings/stretches.js";
 import { NONE } from "./details.js";
 import { planAccounts } from "./planning/accounts.js";
 import { planDates } from "./planning/dates.js";
@@ -39,12 +40,16 @@ function accountChanges(roster, person) {
     .map(([field, to]) => ({ person, field, from: was[field], to }));
 }
 
-/** All of a newcomer's details, as an administrator writes them. */
-const describeNewcomer = (roster, person) => ({
-  ...describeAccount(roster, person),
-  ...describePosting(person.stretches[0], roster.sitesById),
-  joined: person.spells[0].from,
-});
+const USUAL = { active: true, shift: NONE, grace: POSTING_DEFAULTS.grace };
+
+/** A newcomer's `[field, value]` pairs, as an administrator writes them, but for the usual ones. */
+function describeNewcomer(roster, person) {
+  return [
+    ...Object.entries(describeAccount(roster, person)),
+    ...Object.entries(describePosting(person.stretches[0], roster.sitesById)),
+    ["joined", person.spells[0].from],
+  ].filter(([field, value]) => value !== (USUAL[field] ?? null));
+}
 
 /** What complaints/handOver.js needs to know; null if no complaint can move. */
 function handOverOf(roster, { successions, leaverIds }) {

@@ -1,14 +1,19 @@
 // Reads and writes stretches and spells of employment, for many people at once. A spell is
 // `{from, to}`, and runs to ALWAYS.to until the person leaves.
 import { among } from "../db/among.js";
-import { inBatches } from "../db/batches.js";
+import { prepareInsert } from "../db/batches.js";
 import { prepare } from "../db/executor.js";
 import { POSTING_FIELDS } from "./stretches.js";
 
+const SPELL_COLUMNS = ["userId", "from", "to"];
+const STRETCH_COLUMNS = [...SPELL_COLUMNS, "sets", "isOperator", ...POSTING_FIELDS];
+
+const insertStretches = prepareInsert("postings", STRETCH_COLUMNS);
+const insertSpells = prepareInsert("spells", SPELL_COLUMNS);
 const stretchRows = prepare((db, $) =>
   db
     .selectFrom("postings")
-    .select(["userId", "from", "to", "sets", "isOperator", ...POSTING_FIELDS])
+    .select(STRETCH_COLUMNS)
     .where(among(db, "userId", $.ids))
     .where("to", ">=", $.since)
     .orderBy("to"),
@@ -22,7 +27,7 @@ const deleteStretches = prepare((db, $) =>
 const spellRows = prepare((db, $) =>
   db
     .selectFrom("spells")
-    .select(["userId", "from", "to"])
+    .select(SPELL_COLUMNS)
     .where(among(db, "userId", $.ids))
     .orderBy("to"),
 );
@@ -50,15 +55,15 @@ const idsOf = (people) => JSON.stringify(people.map(({ id }) => id));
 export async function saveStretches(tx, people, since) {
   await deleteStretches(tx, { ids: idsOf(people), since });
   const rows = people.flatMap(({ id, stretches }) =>
-    stretches.map((stretch) => ({ ...stretch, userId: id, sets: stretch.sets.join() })),
+    stretches.map((stretch) => ({ userId: id, ...stretch, sets: stretch.sets.join() })),
   );
-  await inBatches(rows, (batch) => tx.insertInto("postings").values(batch));
+  await insertStretches(tx, rows);
 }
 
 export async function saveSpells(tx, people) {
   await deleteSpells(tx, { ids: idsOf(people) });
   const rows = people.flatMap(({ id, spells }) =>
-    spells.map((spell) => ({ ...spell, userId: id })),
+    spells.map((spell) => ({ userId: id, ...spell })),
   );
-  await inBatches(rows, (batch) => tx.insertInto("spells").values(batch));
+  await insertSpells(tx, rows);
 }

@@ -14,7 +14,7 @@ export const holds = ({ from, to }, date) => from <= date && date <= to;
 
 export const stretchOn = (stretches, date) => stretches.find((stretch) => holds(stretch, date));
 
-export const firstStretches = (values) => [{ ...ALWAYS, ...POSTING_DEFAULTS, ...values, sets: [] }];
+export const firstStretches = (values) => [{ sets: [], ...ALWAYS, ...POSTING_DEFAULTS, ...values }];
 
 const splitAt = (stretches, date) =>
   stretches.flatMap((stretch) =>

@@ -106,7 +106,7 @@ export function timelineOf({ stretches, spells, createdOn }, sitesById) {
   const timeline = new Timeline({ from: stretches[0].from, to: ALWAYS.to }, createdOn);
   for (const stretch of stretches) {
     for (const { from: joined, to: left } of spells.length > 0 ? spells : [{}]) {
-      timeline.include({ ...stretch, joined, left }, sitesById.get(stretch.siteId));
+      timeline.include({ joined, left, ...stretch }, sitesById.get(stretch.siteId));
     }
   }
   return timeline;

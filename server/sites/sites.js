@@ -1,6 +1,6 @@
 // A site is `{id, name, timeZone, closingTime, lat, lng, radiusM, officerId, resolveDays}`.
 // Without a boundary, `lat` and `lng` are null.
-import { fromExcluded, inBatches } from "../db/batches.js";
+import { prepareInsert } from "../db/batches.js";
 import { prepare, prepareOne } from "../db/executor.js";
 import { newId } from "../db/ids.js";
 import { PlainError } from "../errors.js";
@@ -59,11 +59,13 @@ export async function requireSite(executor, name) {
   return site;
 }
 
+const upsertSites = prepareInsert("sites", ["id", "name", "nameKey", ...SITE_SETTINGS], {
+  updating: SITE_SETTINGS,
+});
+
 /** Inserts the new sites and updates the others. */
 export const saveSites = (tx, sites) =>
-  inBatches(sites, (batch) =>
-    tx
-      .insertInto("sites")
-      .values(batch.map((site) => ({ ...site, nameKey: siteKey(site.name) })))
-      .onConflict((conflict) => conflict.column("id").doUpdateSet(fromExcluded(SITE_SETTINGS))),
+  upsertSites(
+    tx,
+    sites.map((site) => ({ ...site, nameKey: siteKey(site.name) })),
   );

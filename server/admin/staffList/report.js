@@ -4,16 +4,6 @@ import { describeChange, describeHandOver, describePerson, someCodes } from "../
 import { quoteHeader } from "./columns.js";
 
 const NEWCOMERS_SHOWN = 5;
-const NEWCOMER_FIELDS = [
-  "role",
-  "department",
-  "site",
-  "supervisorCode",
-  "shift",
-  "grace",
-  "weeklyOff",
-  "joined",
-];
 
 const ORDER_WORDS = { dayFirst: "day first", monthFirst: "month first" };
 
@@ -60,9 +50,8 @@ function describeReading(list) {
 }
 
 function describeNewcomer(person) {
-  const given = NEWCOMER_FIELDS.filter((field) => person.details[field] !== null);
-  const details = given.map((field) => `${field}: ${person.details[field]}`);
-  return `${describePerson(person)} ${details.join("; ")}`;
+  const others = person.details.filter(([field]) => !["employeeCode", "name"].includes(field));
+  return `${describePerson(person)} ${others.map((pair) => pair.join(": ")).join("; ")}`;
 }
 
 function tally({ requested, added, updated, pastLeavers }) {
