@@ -33,7 +33,7 @@ export async function checkPhoto(base64) {
 
 /** An upright copy that fits a square of SMALL_SIDE, without the original's metadata. */
 export const shrink = (jpeg) =>
-  sharp(jpeg, { autoOrient: true })
+  sharp(jpeg, { autoOrient: true, ignoreIcc: true })
     .resize(SMALL_SIDE, SMALL_SIDE, { fit: "inside", withoutEnlargement: true })
     .jpeg({ quality: 70 })
     .toBuffer();

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import sharp from "sharp";
 import { makePhoto } from "../testing/photo.js";
-import { checkPhoto } from "./jpeg.js";
+import { checkPhoto, shrink } from "./jpeg.js";
 
 test("a photo of any size is taken whole, and refused if its end is missing", async () => {
   const side = fc.integer({ min: 1, max: 700 });
@@ -18,4 +18,19 @@ test("a photo of any size is taken whole, and refused if its end is missing", as
   });
   const examples = [[{ width: 640, height: 481 }, 40, false]];
   await fc.assert(property, { seed: 4, numRuns: 60, examples });
+});
+
+test("a photo of any shape that is taken can be made small", async () => {
+  for (const [width, height, expected] of [
+    [2048, 1, [160, 1]],
+    [1, 2048, [1, 160]],
+    [48, 64, [48, 64]],
+  ]) {
+    const jpeg = await sharp(await makePhoto({ width, height }))
+      .toColourspace("cmyk")
+      .toBuffer();
+    assert.deepEqual(await checkPhoto(jpeg.toString("base64")), { jpeg });
+    const small = await sharp(await shrink(jpeg)).metadata();
+    assert.deepEqual([small.width, small.height], expected);
+  }
 });
