@@ -45,23 +45,33 @@ describeInChromium("Back, double taps and languages in Chromium", (app) => {
     await phone.button("Confirm").click({ trial: true });
   });
 
-  test("the second tap of a double tap lands on nothing", async (t) => {
+  test("a double tap's second tap opens no tab that lay under Confirm", async (t) => {
     const phone = await operatorsPhone(t);
     await phone.tap("Check in");
-    await phone.tap("Take photo");
-    await phone.doubleTap(phone.button("Capture"));
-    await phone.button("Confirm").click({ trial: true });
+    await phone.takePhoto();
+    await phone.doubleTap(phone.button("Confirm"), () => phone.seeNo("Confirm"));
+    assert.equal(
+      await phone.page.getByRole("tab", { selected: true }).getAttribute("aria-label"),
+      "Attendance",
+    );
+  });
 
-    // Confirm stands over a tab.
-    await phone.doubleTap(phone.button("Confirm"));
-    await phone.see("In Progress");
-
+  test("nor does it submit the cleared form", async (t) => {
+    const phone = await operatorsPhone(t);
     await phone.openTab("New Complaint");
     await phone.field("Type").selectOption("SALARY");
     await phone.fill({ Description: "December was paid short" });
-    await phone.doubleTap(phone.button("Submit"));
-    await phone.see("0/1000");
+    await phone.doubleTap(phone.button("Submit"), () => phone.see("0/1000"));
     assert.equal(await phone.text("Choose a type").count(), 0);
+  });
+
+  test("nor does it press the Retake that replaces Capture", async (t) => {
+    const phone = await operatorsPhone(t);
+    await phone.tap("Check in");
+    await phone.tap("Take photo");
+    await phone.doubleTap(phone.button("Capture"), () => phone.see("Retake"));
+    await phone.tap("Confirm");
+    await phone.see("In Progress");
   });
 
   test("a language is fetched only when it is wanted, and the page declares it", async (t) => {

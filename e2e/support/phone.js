@@ -6,8 +6,6 @@ export const POSITION = { latitude: 12.9716, longitude: 77.5946, accuracy: 12 };
 
 export const SMALLEST = { width: 320, height: 568 };
 
-const BETWEEN_TAPS_MS = 120;
-
 // Generous, since other suites run beside this one.
 const PATIENCE_MS = 30_000;
 
@@ -62,13 +60,17 @@ export async function openPhone(browser, url, options = {}) {
       await page.goBack();
     },
 
-    /** Two taps on the same spot, whatever is there by the second. */
-    async doubleTap(locator) {
+    /** Two taps on one spot. The page's clock stands still until `between` has come about. */
+    async doubleTap(locator, between = () => {}) {
       await locator.click({ trial: true });
       const { x, y, width, height } = await locator.boundingBox();
-      await page.mouse.click(x + width / 2, y + height / 2);
-      await page.waitForTimeout(BETWEEN_TAPS_MS);
-      await page.mouse.click(x + width / 2, y + height / 2);
+      const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+      await page.clock.install();
+      await page.clock.pauseAt(Date.now() + 2000);
+      await tap();
+      await between();
+      await tap();
+      await page.clock.resume();
     },
 
     /** Whether all of it shows without scrolling. */

@@ -18,7 +18,7 @@ async function tourCapture(phone, visit) {
   await visit("capture-poor-fix", /more than 100\sm/);
   await context.setGeolocation(POSITION);
   await phone.tap("Try again");
-  await visit("capture-needs-photo", /accuracy 12 m/);
+  await visit("capture-needs-photo", /accuracy 12\sm/);
   await phone.tap("Take photo");
   await phone.button("Capture").click({ trial: true });
   await visit("capture-camera", "Capture");

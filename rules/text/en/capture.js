@@ -15,8 +15,8 @@ export default {
   "capture.findingAddress": "Looking up the address…",
   "capture.noAddress": "Address unavailable",
   "capture.position": "{coordinates} · accuracy {distance}",
-  "capture.roughFix": "This may be off by more than {distance}. You can still confirm.",
-  "capture.unknownAccuracy": "The accuracy is unknown. You can still confirm.",
+  "capture.roughFix": "This may be off by more than {distance}. Try again outdoors, or confirm.",
+  "capture.unknownAccuracy": "The accuracy is unknown. Try again outdoors, or confirm.",
   "capture.approximate":
     "Only approximate location is allowed. Allow precise location in settings, or confirm with this one.",
   "capture.locationDenied": "The app needs your location to show where you were. {remedy}",
