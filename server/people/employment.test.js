@@ -138,6 +138,7 @@ describeOnEachDatabase("employment", (backend) => {
     const leavers = asRows(
       ...["E1", "N1", "N2"].map((employeeCode) => ({ employeeCode, ...gone })),
     );
+    leavers[2].role = "driver";
     await importList(db, leavers);
     assert.deepEqual([await counted(e1), await counted(stale)], [[1, 2, 3], []]);
     const { active, supervisorId } = await account("E1");

@@ -2,7 +2,7 @@
 import { monthOf } from "#rules";
 import { administer } from "../changeLog/administer.js";
 import { PlainError } from "../errors.js";
-import { deleteHoliday, holidaysOn, saveHoliday } from "../sites/holidays.js";
+import { dropHoliday, holidaysOn, saveHoliday } from "../sites/holidays.js";
 import { isMonthLocked } from "../sites/lockedMonths.js";
 import { requireSite } from "../sites/sites.js";
 import { dateProblem, lineProblem, problemsOf, siteNameProblem } from "./details.js";
@@ -36,7 +36,7 @@ const changeHoliday = (db, command, wanted, change) =>
   });
 
 /** Adding a date again renames it. */
-export const addHoliday = (db, wanted) =>
+export const markHoliday = (db, wanted) =>
   changeHoliday(db, "holiday add", wanted, async (tx, holiday) => {
     const name = wanted.name.trim();
     await saveHoliday(tx, { ...holiday, name });
@@ -52,9 +52,9 @@ function whyNotRemovable({ date, siteId }, all) {
     : `There is no such holiday on ${date}. See: oag holiday list`;
 }
 
-export const removeHoliday = (db, wanted) =>
+export const unmarkHoliday = (db, wanted) =>
   changeHoliday(db, "holiday remove", wanted, async (tx, holiday, all) => {
     if (holiday.name === null) throw new PlainError(whyNotRemovable(holiday, all));
-    await deleteHoliday(tx, holiday);
+    await dropHoliday(tx, holiday);
     return null;
   });

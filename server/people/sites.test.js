@@ -6,7 +6,7 @@ import { findSite, SITE_DEFAULTS } from "../sites/sites.js";
 import { accepted } from "../testing/client.js";
 import { describeOnEachDatabase } from "../testing/databases.js";
 import { serverTimeZone } from "../time.js";
-import { addHoliday, removeHoliday } from "./holidayChanges.js";
+import { markHoliday, unmarkHoliday } from "./holidayChanges.js";
 import { setSite } from "./siteChanges.js";
 import { asRows, importList, startPlant } from "./testing/plant.js";
 
@@ -91,27 +91,30 @@ describeOnEachDatabase("a site", (backend) => {
       const holidayOn = await readHolidays(db.read, { from: date, to: date });
       return [holidayOn(e1.siteId, date), holidayOn(dock.id, date)];
     }
-    await addHoliday(db, { date, name: "Dock Day", site: "dock" });
+    await markHoliday(db, { date, name: "Dock Day", site: "dock" });
     assert.deepEqual(await names(), [null, "Dock Day"]);
-    await changesNothing(() => removeHoliday(db, { date }), /only at some sites/);
-    await addHoliday(db, { date, name: "Republic" });
-    await addHoliday(db, { date, name: " Republic Day " });
+    await changesNothing(() => unmarkHoliday(db, { date }), /only at some sites/);
+    await markHoliday(db, { date, name: "Republic" });
+    await markHoliday(db, { date, name: " Republic Day " });
     assert.deepEqual(await names(), ["Republic Day", "Dock Day"]);
-    await changesNothing(() => removeHoliday(db, { date, site: "Plant" }), /at every site/);
-    await removeHoliday(db, { date, site: "Dock" });
+    await changesNothing(() => unmarkHoliday(db, { date, site: "Plant" }), /at every site/);
+    await unmarkHoliday(db, { date, site: "Dock" });
     assert.deepEqual(await names(), ["Republic Day", "Republic Day"]);
     assert.equal((await logged()).at(-1), "holiday remove|Dock|holiday 2026-01-26|Dock Day|");
 
     await changesNothing(
-      () => addHoliday(db, { date: "26/01/2026", name: "" }),
+      () => markHoliday(db, { date: "26/01/2026", name: "" }),
       /must be a date.*\n.*required/,
     );
-    await changesNothing(() => addHoliday(db, { date, name: "A", site: "Mill" }), /no site "Mill"/);
-    await changesNothing(() => removeHoliday(db, { date: "2026-01-27" }), /no such holiday/);
-    await db.write((tx) => lockMonth(tx, "2026-01"));
-    await changesNothing(() => removeHoliday(db, { date }), /2026-01 is locked/);
     await changesNothing(
-      () => addHoliday(db, { date: "2026-01-31", name: "A" }),
+      () => markHoliday(db, { date, name: "A", site: "Mill" }),
+      /no site "Mill"/,
+    );
+    await changesNothing(() => unmarkHoliday(db, { date: "2026-01-27" }), /no such holiday/);
+    await db.write((tx) => lockMonth(tx, "2026-01"));
+    await changesNothing(() => unmarkHoliday(db, { date }), /2026-01 is locked/);
+    await changesNothing(
+      () => markHoliday(db, { date: "2026-01-31", name: "A" }),
       /2026-01 is locked/,
     );
   });

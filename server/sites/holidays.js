@@ -23,7 +23,7 @@ export const listHolidays = (executor) =>
 
 export const holidaysOn = (executor, date) => holidaysIn(executor, { from: date, to: date });
 
-export const deleteHoliday = (tx, { date, siteId }) =>
+export const dropHoliday = (tx, { date, siteId }) =>
   tx
     .deleteFrom("holidays")
     .where("date", "=", date)
@@ -32,6 +32,6 @@ export const deleteHoliday = (tx, { date, siteId }) =>
 
 /** Adds the holiday, or renames it. */
 export async function saveHoliday(tx, { date, siteId, name }) {
-  await deleteHoliday(tx, { date, siteId });
+  await dropHoliday(tx, { date, siteId });
   await tx.insertInto("holidays").values({ date, siteId, name }).execute();
 }

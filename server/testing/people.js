@@ -32,7 +32,7 @@ export const setSite = (db, { name = "Plant", officer, ...settings } = {}) =>
 const siteIdOf = async (db, name) => (await setSite(db, { name })).id;
 
 /** Without a `site`, it is every site's. */
-export async function addHoliday(db, date, { name = "Holiday", site } = {}) {
+export async function setHoliday(db, date, { name = "Holiday", site } = {}) {
   const siteId = site ? await siteIdOf(db, site) : null;
   await db.write((tx) => saveHoliday(tx, { date, siteId, name }));
 }
@@ -112,3 +112,5 @@ export async function addTeam(db) {
 /** Changes columns of the account. For a site or a department, see `setPosting`. */
 export const setPerson = (tx, { id }, changes) =>
   tx.updateTable("users").set(changes).where("id", "=", id).execute();
+
+export { setHoliday as addHoliday };

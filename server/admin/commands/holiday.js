@@ -1,5 +1,5 @@
 import { weekdayOf } from "#rules";
-import { addHoliday, EVERY_SITE, removeHoliday } from "../../people/holidayChanges.js";
+import { markHoliday, EVERY_SITE, unmarkHoliday } from "../../people/holidayChanges.js";
 import { listHolidays } from "../../sites/holidays.js";
 import { readSitesById, requireSite } from "../../sites/sites.js";
 import { withDatabase } from "../database.js";
@@ -8,13 +8,13 @@ import { confirm, printTable } from "../output.js";
 const COLUMNS = { DATE: "date", DAY: "weekday", NAME: "name", SITE: "site" };
 
 export async function declareHoliday(date, name, { site }) {
-  const { place, from, to } = await withDatabase((db) => addHoliday(db, { date, name, site }));
+  const { place, from, to } = await withDatabase((db) => markHoliday(db, { date, name, site }));
   const renamed = from !== null && from !== to ? ` It was called ${from}.` : "";
   confirm(`${weekdayOf(date)} ${date} is a holiday at ${place}: ${to}.${renamed}`);
 }
 
 export async function withdrawHoliday(date, { site }) {
-  const { place, from } = await withDatabase((db) => removeHoliday(db, { date, site }));
+  const { place, from } = await withDatabase((db) => unmarkHoliday(db, { date, site }));
   confirm(`Removed ${from}, ${date}, for ${place}.`);
 }
 

@@ -1,7 +1,7 @@
 // Dates as offices write them. Each reader of a cell returns every value that it could stand for.
 import { isDay } from "#rules";
 
-const MONTHS =
+const MONTH_WORDS =
   `january february march april may june july august september october november december`.split(
     " ",
   );
@@ -21,7 +21,7 @@ function fullYear(digits) {
 
 function monthNumber(text) {
   if (/^\d+$/.test(text)) return text;
-  return text.length < 3 ? 0 : MONTHS.findIndex((name) => name.startsWith(text)) + 1;
+  return text.length < 3 ? 0 : MONTH_WORDS.findIndex((name) => name.startsWith(text)) + 1;
 }
 
 const twoDigits = (number) => String(number).padStart(2, "0");

@@ -58,7 +58,7 @@ async function loadWorkbook(bytes) {
     if (room < 0) {
       throw new PlainError(`is larger than ${UNPACKED_MEGABYTES_MAX} MB unpacked. Split it.`);
     }
-    // exceljs fails on charts, comments and tables as some programs write them.
+    // exceljs would load every picture, chart and comment too.
     if (!USED_FILES.test(entry.name)) archive.remove(entry.name);
   }
   await mendForExceljs(archive);

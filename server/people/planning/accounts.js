@@ -11,6 +11,12 @@ const isPastLeaver = (request, found) => !found && !request.mustExist && request
 const takenBy = ({ employeeCode, name }) =>
   `Employee ID "${employeeCode}" already exists: it is ${name}'s`;
 
+function findPerson(roster, { employeeCode, mustExist }) {
+  if (referenceProblem(employeeCode)) return undefined;
+  // Only `user add` can make an ID that differs from another in the script of its digits alone.
+  return mustExist === false ? roster.findExactly(employeeCode) : roster.find(employeeCode);
+}
+
 function identityProblem(request, found) {
   const { employeeCode, mustExist } = request;
   if (found && mustExist === false) return takenBy(found);
@@ -42,14 +48,14 @@ export function planAccounts(roster, requests, refuse) {
   const pastLeavers = [];
   const lineByKey = new Map();
   for (const request of requests) {
-    const { employeeCode, mustExist } = request;
-    const problems = request.problem ? [request.problem] : detailProblems(request);
+    const { employeeCode } = request;
+    const found = findPerson(roster, request);
+    // Nothing is kept of a past leaver, so only their ID has to be right.
+    const details = isPastLeaver(request, found) ? { employeeCode } : request;
+    const problems = request.problem ? [request.problem] : detailProblems(details);
     for (const problem of problems) refuse(request, problem);
     if (referenceProblem(employeeCode)) continue;
 
-    // Only `user add` can make an ID that differs from another in the script of its digits alone.
-    const found =
-      mustExist === false ? roster.findExactly(employeeCode) : roster.find(employeeCode);
     const key = found && roster.stored(found) ? found.codeKey : foldedKey(employeeCode);
     const problem = lineByKey.has(key)
       ? `Employee ID "${employeeCode}" repeats line ${lineByKey.get(key)}`
