@@ -23,10 +23,24 @@
       #root {
         display: flex;
       }
+      /* Turns until the app replaces it, which takes seconds on a first visit with a poor signal. */
+      #loading {
+        animation: turn 1s linear infinite;
+        border: 4px solid white;
+        border-radius: 50%;
+        border-top-color: transparent;
+        margin: auto;
+        padding: 16px;
+      }
+      @keyframes turn {
+        to {
+          transform: rotate(1turn);
+        }
+      }
     </style>
   </head>
   <body>
     <noscript>Turn on JavaScript in this browser to use Operator Attendance.</noscript>
-    <div id="root"></div>
+    <div id="root"><div id="loading"></div></div>
   </body>
 </html>
