@@ -14,6 +14,7 @@ import {
   comeToFront,
   DESCRIPTION,
   draftComplaint,
+  everythingStored,
   field,
   fill,
   fromMenu,
@@ -37,8 +38,6 @@ let operator, supervisor;
 beforeEach(() => {
   ({ operator, supervisor } = addTeam());
 });
-
-const everythingStored = () => [...device.storage.values()].join();
 
 function expectSignedOut(notice) {
   expect(button("Sign in")).toBeEnabled();

@@ -8,6 +8,7 @@ import {
   button,
   changePassword,
   doubleTap,
+  everythingStored,
   field,
   fill,
   fromMenu,
@@ -191,7 +192,7 @@ describe("Change Password", () => {
     standIn.upset("getSubmission", { timeOut: true });
     await changePassword(PASSWORD, "new secret 2");
     see(/may have changed/);
-    expect([...device.storage.values()].join()).not.toMatch(/secret|horse/);
+    expect(everythingStored()).not.toMatch(/secret|horse/);
     await launch();
     see("Password changed");
   });

@@ -9,6 +9,7 @@ import {
   DAY,
   DESCRIPTION,
   draftComplaint,
+  everythingStored,
   field,
   fromMenu,
   launch,
@@ -28,8 +29,6 @@ beforeEach(async () => {
   ({ operator, supervisor } = addTeam());
   await launchAs(operator);
 });
-
-const everythingStored = () => [...device.storage.values()].join();
 
 async function expireSession() {
   standIn.backend.endSessions(operator);

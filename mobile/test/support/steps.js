@@ -63,6 +63,8 @@ export async function rebuildScreens() {
   await wait();
 }
 
+export const everythingStored = () => [...device.storage.values()].join();
+
 export const button = (name) => screen.getByRole("button", { name });
 export const field = (label) => screen.getByLabelText(label);
 export const cards = () => screen.queryAllByTestId("complaint-card");
