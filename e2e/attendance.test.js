@@ -50,6 +50,25 @@ describeInChromium("Attendance in Chromium", (app) => {
     await phone.see("Not Started");
   });
 
+  test("a corrected day shows what counts, not its punches' total", async (t) => {
+    const { operator, supervisor } = await app.addTeam();
+    await accepted(app.api.checkIn(operator));
+    const { date } = await accepted(app.api.checkOut(operator));
+    const periods = [{ from: `${date}T02:00`, to: `${date}T10:00` }];
+    await accepted(
+      app.api.correct(supervisor, {
+        userId: operator.id,
+        date,
+        kind: "WORKED",
+        periods,
+        reason: "No signal",
+      }),
+    );
+    const phone = await app.signedIn(t, operator);
+    await phone.see("8 h 0 min");
+    assert.equal(await phone.text(/^Time worked/).count(), 0);
+  });
+
   test("a check-out just after the closing is told what happened", async (t) => {
     const { operator, site } = await app.addTeam();
     await accepted(app.api.checkIn(operator));

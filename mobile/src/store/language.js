@@ -13,9 +13,13 @@ export const useLanguageChoice = create(() => ({ starting: true, wanted: null, f
 
 const isOffered = (code) => Object.hasOwn(LANGUAGES, code);
 
-const phoneCodes = () => preferredLanguages().map((tag) => tag.split(/[-_]/)[0]);
+const codeOf = (tag) => tag.split(/[-_]/)[0];
 
-const localeFor = (code) => (code === phoneCodes()[0] ? undefined : LANGUAGES[code].locale);
+// The phone's own way of writing dates is kept wherever it is in the same language.
+function localeFor(code) {
+  const phoneLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
+  return codeOf(phoneLocale) === code ? undefined : LANGUAGES[code].locale;
+}
 
 // A browser fetches the catalogue, so this may be slow or fail. The latest wish wins.
 async function speak(code, locale) {
@@ -36,7 +40,7 @@ export function chooseLanguage(code) {
 
 async function speakFirstLanguage() {
   const chosen = await lastingStorage.getItem(CHOICE_KEY).catch(() => null);
-  const code = [chosen, ...phoneCodes()].find(isOffered);
+  const code = [chosen, ...preferredLanguages().map(codeOf)].find(isOffered);
   // On a phone set to none of these languages, dates are still written its way.
   await (code ? speak(code, localeFor(code)) : speak("en"));
 }

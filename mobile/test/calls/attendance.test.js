@@ -1,6 +1,5 @@
 import { shiftDay } from "@oag/rules";
 
-// First, so that the calls get the test server's address.
 import { describeBothApis, expectFields, expectRefusal } from "../support/bothApis";
 import * as real from "../../src/api/calls/attendance";
 import * as standIn from "../standIns/calls/attendance";

@@ -1,4 +1,4 @@
-import { DAY_STATE, minutesBetween, PUNCH } from "@oag/rules";
+import { DAY_STATE, PUNCH } from "@oag/rules";
 import { StyleSheet, Text, View } from "react-native";
 
 import { space } from "../../constants/metrics";
@@ -6,13 +6,7 @@ import { DAY_STATE_LOOK, PUNCH_LOOK } from "../../constants/statusLooks";
 import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
 import { useOnline } from "../../store/connection";
-import {
-  formatClock,
-  formatLocalAt,
-  formatLongDay,
-  formatMinutes,
-  formatShift,
-} from "../../utils/format";
+import { formatClock, formatLocalAt, formatLongDay, formatShift } from "../../utils/format";
 import { t } from "../../utils/text";
 import Button from "../ui/Button";
 import EnumPill from "../ui/EnumPill";
@@ -20,6 +14,7 @@ import Notice from "../ui/Notice";
 import SiteClockNote from "../ui/SiteClockNote";
 import MissedCheckOut from "./MissedCheckOut";
 import PunchTimes from "./PunchTimes";
+import TimeWorked from "./TimeWorked";
 import { useIsShortWindow } from "./useIsShortWindow";
 
 const KINDS = Object.keys(PUNCH);
@@ -29,36 +24,34 @@ const closingText = ({ date, localClosesAt }) =>
     ? t("today.closesAt", { time: formatClock(localClosesAt) })
     : t("today.closesOn", { when: formatLocalAt(localClosesAt) });
 
-const workedText = ({ checkIn, checkOut }) =>
-  t("today.worked", {
-    duration: formatMinutes(minutesBetween(Date.parse(checkIn.at), Date.parse(checkOut.at))),
-  });
-
 export default function TodayCard({ day, onPunch }) {
   const online = useOnline();
   const { state, shift, missedCheckOut } = day;
   const nextKind = KINDS.find((kind) => PUNCH[kind].from === state);
-  const buttonFirst = useIsShortWindow() && Boolean(nextKind);
+  const tight = useIsShortWindow();
+  const buttonFirst = tight && Boolean(nextKind);
+  const missed = missedCheckOut && <MissedCheckOut date={missedCheckOut} />;
 
   return (
-    <View style={[surfaces.card, buttonFirst && surfaces.tight]}>
+    <View style={[surfaces.card, tight && surfaces.tight]}>
       <View style={styles.heading}>
-        <View style={surfaces.titleRow}>
-          <Text role="heading" aria-level={2} style={[textStyles.title, styles.date]}>
-            {formatLongDay(day.date)}
-          </Text>
+        <Text role="heading" aria-level={2} style={textStyles.title}>
+          {formatLongDay(day.date)}
+        </Text>
+        <View style={styles.facts}>
           <EnumPill prefix="dayState" value={state} looks={DAY_STATE_LOOK} />
+          {shift && (
+            <Text style={textStyles.secondary}>
+              {t("today.shift", { times: formatShift(shift) })}
+            </Text>
+          )}
         </View>
-        {shift && (
-          <Text style={textStyles.secondary}>
-            {t("today.shift", { times: formatShift(shift) })}
-          </Text>
-        )}
       </View>
 
       {!buttonFirst && <PunchTimes day={day} />}
-      {day.checkOut && <Notice look="success" text={workedText(day)} />}
+      <TimeWorked day={day} />
       {state === DAY_STATE.CLOSED && <Notice look="locked" text={t("punch.refused.CLOSED")} />}
+      {!nextKind && missed}
 
       <View style={surfaces.buttonRow}>
         {(nextKind ? [nextKind] : KINDS).map((kind) => (
@@ -76,7 +69,7 @@ export default function TodayCard({ day, onPunch }) {
       {nextKind && !online && (
         <Text style={textStyles.secondary}>{t("today.needsConnection")}</Text>
       )}
-      {missedCheckOut && <MissedCheckOut date={missedCheckOut} />}
+      {nextKind && missed}
       {buttonFirst && <PunchTimes day={day} />}
 
       {nextKind && <Text style={textStyles.caption}>{closingText(day)}</Text>}
@@ -86,7 +79,7 @@ export default function TodayCard({ day, onPunch }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: space.xs },
-  date: { flexShrink: 1 },
+  heading: { gap: space.sm },
+  facts: { ...surfaces.titleRow, justifyContent: "flex-start" },
   button: { flexGrow: 1 },
 });

@@ -58,13 +58,13 @@ export default function WorkdayScreen({ navigation }) {
         refreshControl={<RefreshControl refreshing={pulled} onRefresh={onRefresh} />}
       >
         {day && <StaleNotice fetchedAt={fetchedAt} error={error} onRetry={onRefresh} />}
+        <TemporaryPasswordLink />
         {user?.name && <OperatorCard user={user} />}
         {day && !turningOver ? (
           <TodayCard day={day} onPunch={startPunch} />
         ) : (
           <NotLoaded error={error} onRetry={onRefresh} />
         )}
-        <TemporaryPasswordLink />
         {day && <RecentDays today={day.date} />}
       </Scroller>
     </HomePage>
