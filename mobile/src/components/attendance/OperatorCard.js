@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from "react-native";
 import { space } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import { surfaces } from "../../constants/surfaces";
-import Avatar from "../ui/Avatar";
+import InitialsDisc from "../ui/InitialsDisc";
 import Pill from "../ui/Pill";
 import { useIsShortWindow } from "./useIsShortWindow";
 
@@ -14,7 +14,7 @@ export default function OperatorCard({ user: { name, employeeCode, department, s
   return (
     <View style={[surfaces.card, surfaces.navy, tight && surfaces.tight]}>
       <View style={styles.person}>
-        <Avatar name={name} size={tight ? 40 : 56} backgroundColor={palette.card} />
+        <InitialsDisc name={name} size={tight ? 40 : 56} backgroundColor={palette.card} />
         <Text style={[styles.name, tight && styles.tightName]}>{name}</Text>
       </View>
       <View style={styles.facts}>

@@ -59,6 +59,7 @@ export default function Sheet({
   return (
     <KeyboardSafeView style={styles.scrim}>
       <Tappable
+        role="none"
         aria-hidden
         tabIndex={-1}
         onPress={close}
