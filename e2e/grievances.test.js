@@ -30,7 +30,7 @@ describeInChromium("Grievances in Chromium", (app) => {
     await openCalendarDay(operator, date);
     await operator.tap("Complain about this day");
     await operator.see("Test Supervisor, your supervisor, will read this.");
-    assert.equal(await operator.field("About a day").inputValue(), date);
+    assert.equal(await operator.field("About a day (optional)").inputValue(), date);
     await operator.fileComplaint("Over Time", "My overtime on this day is missing");
     await operator.see("Complaint submitted");
 
@@ -52,7 +52,7 @@ describeInChromium("Grievances in Chromium", (app) => {
     await supervisor.see("Unread");
     await supervisor.cards.click();
     await supervisor.see("Until eight");
-    await supervisor.tap("Open this day");
+    await supervisor.text("Open this day").click();
     await supervisor.tap("Enter times");
     await supervisor.fill({ Ended: "20:00", Reason: "Stayed for the stock count" });
     await supervisor.tap("Save");

@@ -165,7 +165,7 @@ describe("Who will read it", () => {
     await launchAs(operator);
     await draftComplaint();
     await press(officerBox());
-    await pickDay("About a day", new Date(2027, 0, 4));
+    await pickDay("About a day (optional)", new Date(2027, 0, 4));
     await launch();
     await openTab("New Complaint");
     see(TO_OFFICER);

@@ -20,7 +20,7 @@ async function tourFiling(phone, visit) {
   await visit("new-complaint", "61/1000");
   await phone.tap("Submit");
   await phone.see("0/1000");
-  await phone.fill({ "About a day": DISPUTED_DAY });
+  await phone.fill({ "About a day (optional)": DISPUTED_DAY });
   await phone.fileComplaint("Over Time", "Three hours of overtime are missing from this day.");
   await phone.see("0/1000");
 }

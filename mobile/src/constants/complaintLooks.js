@@ -19,6 +19,7 @@ export const FLAG_LOOK = {
   unread: { tone: tones.blue, icon: "ellipse" },
   overdue: { tone: tones.red, icon: "alarm" },
   due: { tone: tones.slate, icon: "time-outline" },
+  recipient: { tone: tones.slate, icon: "person" },
   confidential: { tone: tones.violet, icon: "lock-closed" },
   escalated: { tone: tones.violet, icon: "arrow-up-circle" },
 };

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { unstable_createElement as createElement } from "react-native-web";
 
 import { space } from "../constants/metrics";
+import { palette } from "../constants/palette";
 import { surfaces } from "../constants/surfaces";
 import { textStyles } from "../constants/textStyles";
 
@@ -33,7 +34,7 @@ export default function PickerField({ mode, label, value, earliest, latest, onPi
       onKeyUp={() => (keyIsDown.current = false)}
       onChange={({ target }) => (keyIsDown.current ? setTyped(target.value) : pick(target.value))}
       onBlur={() => pick(typed)}
-      style={[textStyles.strong, styles.box]}
+      style={[textStyles.strong, styles.box, !(typed ?? value) && styles.empty]}
     />
   );
 }
@@ -47,4 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     width: "100%",
   },
+  empty: { color: palette.muted, fontWeight: "400" },
 });

@@ -45,7 +45,7 @@ export default function ChooseMonthDialog({ navigation, route }) {
             label={formatMonthName(month)}
             disabled={month > monthOf(today)}
             onPress={() => choose(month)}
-            style={styles.month}
+            style={[styles.month, month > monthOf(today) && styles.toCome]}
           />
         ))}
       </View>
@@ -56,4 +56,5 @@ export default function ChooseMonthDialog({ navigation, route }) {
 const styles = StyleSheet.create({
   months: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   month: { flexBasis: "30%", flexGrow: 1 },
+  toCome: { opacity: 0.35 },
 });

@@ -1,4 +1,5 @@
 import { isResolved } from "@oag/rules";
+import { useRef, useState } from "react";
 import { RefreshControl, View } from "react-native";
 
 import ComplaintSummary from "../components/complaints/ComplaintSummary";
@@ -19,6 +20,10 @@ import { t } from "../utils/text";
 export default function ComplaintDetailScreen({ navigation, route }) {
   const reading = useComplaint(route.params.id, { showsAll: true });
   const { id, complaint, today, forSupervisor, fetchedAt, error, onRetry, pull } = reading;
+  const scroller = useRef(null);
+  const [opened] = useState(complaint);
+  // The news is at the end of the timeline, which may be out of sight.
+  const hasNews = opened?.unread || complaint?.updatedAt > opened?.updatedAt;
   const otherSide = () =>
     forSupervisor ? operatorText(complaint) : t("detail.with", { name: complaint.supervisorName });
 
@@ -29,7 +34,11 @@ export default function ComplaintDetailScreen({ navigation, route }) {
       onBack={() => navigation.goBack()}
       onRefresh={pull.onRefresh}
     >
-      <Scroller refreshControl={<RefreshControl {...pull} />}>
+      <Scroller
+        ref={scroller}
+        refreshControl={<RefreshControl {...pull} />}
+        onContentSizeChange={() => hasNews && scroller.current?.scrollToEnd()}
+      >
         {complaint ? (
           <>
             {hasWholeTimeline(complaint) && (

@@ -54,8 +54,7 @@ export default {
   "filing.description": "Description",
   "filing.prompt": "What happened, and when?",
   "filing.atLeast": "At least {min} characters",
-  "filing.aboutDay": "About a day",
-  "filing.aboutDayHint": "Optional. Its hours are shown with the complaint.",
+  "filing.aboutDay": "About a day (optional)",
   "filing.removeDay": "Remove the day",
   "filing.toSupervisor": "{name}, your supervisor, will read this.",
   "filing.toOfficer":

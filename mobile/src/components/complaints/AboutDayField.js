@@ -11,7 +11,7 @@ export default function AboutDayField({ value, error, onChangeText }) {
   const { today } = useServerDate({ ask: true });
   const label = t("filing.aboutDay");
   return (
-    <Field label={label} error={error} hint={t("filing.aboutDayHint")}>
+    <Field label={label} error={error}>
       <View style={styles.row}>
         <View style={styles.picker}>
           <DayPicker label={label} day={value} latest={today} onPick={onChangeText} />

@@ -1,14 +1,13 @@
 import { isResolved } from "@oag/rules";
 import { memo } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { palette } from "../../constants/palette";
 import { surfaces } from "../../constants/surfaces";
-import { textStyles } from "../../constants/textStyles";
 import { operatorText } from "../../utils/complaintText";
 import { t, useLanguage } from "../../utils/text";
-import Icon from "../ui/Icon";
 import Tappable from "../ui/Tappable";
+import CardLink from "./CardLink";
 import ComplaintSummary from "./ComplaintSummary";
 
 // Holds no state: the list recycles its rows.
@@ -28,14 +27,7 @@ function ComplaintCard({ complaint, today, forSupervisor, onOpen }) {
         person={forSupervisor && operatorText(complaint)}
         unread={unread}
         lines={3}
-        trailing={
-          <View style={styles.link}>
-            <Text style={[textStyles.caption, styles.linkText]}>
-              {t(updatable ? "card.update" : "card.details")}
-            </Text>
-            <Icon name="chevron-forward" color={palette.link} size={14} />
-          </View>
-        }
+        trailing={<CardLink label={t(updatable ? "card.update" : "card.details")} />}
       />
     </Tappable>
   );
@@ -45,6 +37,4 @@ export default memo(ComplaintCard);
 
 const styles = StyleSheet.create({
   unread: { borderColor: palette.link, boxShadow: `inset 4px 0 0 ${palette.link}` },
-  link: { alignItems: "center", flexDirection: "row", gap: 2 },
-  linkText: { color: palette.link, fontWeight: "800" },
 });

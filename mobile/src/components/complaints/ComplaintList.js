@@ -1,9 +1,11 @@
 import { ignoresDates } from "@oag/rules";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { complaintList, listParams, useServerDate } from "../../store/complaintLists";
+import { isOnline } from "../../store/connection";
 import { LIST, useFilters } from "../../store/filters";
+import { refreshInbox } from "../../store/inbox";
 import { useResource } from "../../store/reads";
 import { t } from "../../utils/text";
 import HomePage from "../account/HomePage";
@@ -15,25 +17,36 @@ import ListControls from "./ListControls";
 export default function ComplaintList({ list, search = "", above, lead, ...page }) {
   const { navigate } = useNavigation();
   const { today, heardAt } = useServerDate();
-  const params = listParams(useFilters(list), search);
-  const { data, fetchedAt, ...resource } = useResource(complaintList, params);
+  const filters = useFilters(list);
+  const params = listParams(filters, search);
+  const { data, fetchedAt, pull, ...resource } = useResource(complaintList, params);
   const [refreshes, setRefreshes] = useState(0);
   const forSupervisor = list === LIST.DASHBOARD;
 
   // An operator has just filed what arrives on top. A supervisor keeps their place until they ask.
   const topKey = JSON.stringify([params, refreshes, forSupervisor || data?.items[0]?.id]);
 
-  function refresh() {
+  // The counts above the list are kept as fresh as the list.
+  useEffect(() => {
+    if (isOnline()) refreshInbox();
+  }, [filters, refreshes]);
+
+  function onRefresh() {
     setRefreshes(refreshes + 1);
-    resource.pull.onRefresh();
+    pull.onRefresh();
   }
 
   return (
-    <HomePage onRefresh={refresh} {...page}>
+    <HomePage onRefresh={onRefresh} {...page}>
       {above}
       <List
         testID="complaint-list"
-        resource={{ ...resource, data, fetchedAt: fetchedAt ?? heardAt }}
+        resource={{
+          ...resource,
+          data,
+          fetchedAt: fetchedAt ?? heardAt,
+          pull: { ...pull, onRefresh },
+        }}
         topKey={topKey}
         header={
           <>

@@ -16,6 +16,7 @@ import Fact from "./Fact";
 export default function ComplaintSummary({ complaint, today, person, unread, lines, trailing }) {
   const { type, status, description, reference, createdAt, overdue } = complaint;
   const deadline = deadlineText(complaint, today);
+  const filed = <Text style={textStyles.caption}>{formatDateTime(createdAt)}</Text>;
   const flag = (name) => <Fact text={t(`card.${name}`)} {...FLAG_LOOK[name]} />;
   return (
     <>
@@ -40,11 +41,14 @@ export default function ComplaintSummary({ complaint, today, person, unread, lin
         {deadline && <Fact text={deadline} {...FLAG_LOOK[overdue ? "overdue" : "due"]} />}
         {complaint.confidential && flag("confidential")}
         {complaint.escalated && flag("escalated")}
+        {!trailing && filed}
       </View>
-      <View style={surfaces.titleRow}>
-        <Text style={textStyles.caption}>{formatDateTime(createdAt)}</Text>
-        {trailing}
-      </View>
+      {trailing && (
+        <View style={surfaces.titleRow}>
+          {filed}
+          {trailing}
+        </View>
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { DESCRIPTION_MAX, DESCRIPTION_MIN } from "@oag/rules";
+import { complaintProblems, DESCRIPTION_MAX, DESCRIPTION_MIN } from "@oag/rules";
+import { useRef } from "react";
 import { Keyboard, Text, View } from "react-native";
 
 import HomePage from "../../components/account/HomePage";
@@ -21,10 +22,12 @@ import { t } from "../../utils/text";
 export default function NewComplaintScreen({ route }) {
   const online = useOnline();
   const { form, isLeftOver, question } = useFilingForm(route.params);
+  const scroller = useRef(null);
 
   function submit() {
     // The keyboard would cover the outcome.
     Keyboard.dismiss();
+    if (complaintProblems(form.values)) scroller.current.scrollTo({ y: 0, animated: false });
     form.submit();
   }
 
@@ -54,7 +57,7 @@ export default function NewComplaintScreen({ route }) {
 
   return (
     <HomePage title={t("tab.newComplaint")}>
-      <Scroller>
+      <Scroller ref={scroller}>
         <OfflineNotice />
         {unsentDraft ?? (
           <View style={surfaces.card}>

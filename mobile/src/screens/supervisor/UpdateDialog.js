@@ -34,6 +34,11 @@ export default function UpdateDialog({ route }) {
   const { complaint, today } = reading;
   const { busy } = submission;
   const news = update.news && newsText(update.news);
+  const itsWords = update.news?.text && (
+    <Text numberOfLines={2} style={textStyles.strong}>
+      {update.news.text}
+    </Text>
+  );
 
   const decision = (
     <>
@@ -75,9 +80,13 @@ export default function UpdateDialog({ route }) {
       notes={
         <>
           {update.wasNotSaved ? (
-            <Notice text={t("update.notSaved")} detail={news} />
+            <Notice text={t("update.notSaved")} detail={news}>
+              {itsWords}
+            </Notice>
           ) : (
-            <Notice look="warning" text={news} />
+            <Notice look="warning" text={news}>
+              {itsWords}
+            </Notice>
           )}
           {needed && <Text style={textStyles.secondary}>{t(needed)}</Text>}
         </>
