@@ -257,4 +257,12 @@ test("a supervisor searches by name, code or reference, once typing pauses", asy
   await tap("Close search");
   await wait();
   expect(references()).toEqual(["#100002", "#100003"]);
+
+  backend.handOver(backend.complaints[0].id, officer.id);
+  await tap("Search");
+  expect(await search("100003")).toEqual([]);
+  await setConnected(false);
+  await tap("Close search");
+  await wait();
+  expect(references()).toEqual(["#100002"]);
 });

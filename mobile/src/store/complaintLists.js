@@ -63,7 +63,9 @@ function isInRange({ createdAt }, params) {
 
 function belongs(complaint, params, wasListed) {
   if (!matchesFilter(complaint, params.status)) return false;
-  if (wasListed || params.q) return wasListed;
+  if (wasListed) return true;
+  // Only the server knows how names match.
+  if (params.q) return complaint.reference === referenceIn(params.q);
   return ignoresDates(params.status) || isInRange(complaint, params);
 }
 

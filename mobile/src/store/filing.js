@@ -26,6 +26,8 @@ export const filing = defineSubmission({
   send: postComplaint,
   makesStale: [TOPIC.COMPLAINTS],
   onSaved(complaint) {
+    // Null for someone who has since stopped being an operator.
+    if (!complaint) return clearDraft(COMPLAINT_DRAFT);
     complaints.put(complaint);
     resetFilters(LIST.OWN);
     // What has been typed since a lost answer may be another complaint altogether.

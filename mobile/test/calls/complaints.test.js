@@ -1,9 +1,8 @@
 import { dayOf, shiftDay } from "@oag/rules";
 
-// First, so that the calls get the test server's address.
-import { describeBothApis, expectFields, expectRefusal } from "../support/bothApis";
 import * as real from "../../src/api/calls/complaints";
 import * as standIn from "../standIns/calls/complaints";
+import { describeBothApis, expectFields, expectRefusal } from "../support/bothApis";
 
 const DRAFT = { type: "SALARY", description: " Overtime is missing " };
 
