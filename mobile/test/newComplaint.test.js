@@ -2,7 +2,7 @@ import { Picker } from "@react-native-picker/picker";
 import { screen } from "@testing-library/react-native";
 import { Children } from "react";
 
-import { standIn } from "./standIns/api";
+import { standIn, TIMEOUT_MS } from "./standIns/api";
 import {
   addTeam,
   button,
@@ -20,6 +20,7 @@ import {
   setConnected,
   signIn,
   tap,
+  wait,
 } from "./support/app";
 
 let operator;
@@ -75,6 +76,16 @@ test("a draft outlasts a restart and the end of a session", async () => {
   await openTab("New Complaint");
   await tap("Submit");
   expect(standIn.backend.complaints).toMatchObject([{ type: "SALARY", description: DESCRIPTION }]);
+});
+
+test("someone who leaves a slow Submit is told on another tab that it was not sent", async () => {
+  standIn.upset("postComplaint", { timeOut: true });
+  await tap("Submit");
+  await openTab("Attendance");
+  await wait(TIMEOUT_MS);
+  see(/^Not sent/);
+  await openTab("New Complaint");
+  expect(field("Description")).toHaveDisplayValue(DESCRIPTION);
 });
 
 describe("A complaint that is saved, with all its answers lost,", () => {

@@ -1,92 +1,15 @@
-import { complaintProblems, DESCRIPTION_MAX, DESCRIPTION_MIN } from "@oag/rules";
-import { useRef } from "react";
-import { Keyboard, Text, View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
 
 import HomePage from "../../components/account/HomePage";
-import AboutDayField from "../../components/complaints/AboutDayField";
-import Recipient from "../../components/complaints/Recipient";
-import TypePicker from "../../components/complaints/TypePicker";
-import { useFilingForm } from "../../components/complaints/useFilingForm";
-import SubmissionStatus from "../../components/submissions/SubmissionStatus";
-import Button from "../../components/ui/Button";
-import Notice from "../../components/ui/Notice";
-import OfflineNotice from "../../components/ui/OfflineNotice";
-import Scroller from "../../components/ui/Scroller";
-import TextField from "../../components/ui/TextField";
-import { surfaces } from "../../constants/surfaces";
-import { textStyles } from "../../constants/textStyles";
-import { useOnline } from "../../store/connection";
-import { BLANK_COMPLAINT } from "../../store/filing";
+import FilingForm from "../../components/complaints/FilingForm";
 import { t } from "../../utils/text";
 
 export default function NewComplaintScreen({ route }) {
-  const online = useOnline();
-  const { form, isLeftOver, question } = useFilingForm(route.params);
-  const scroller = useRef(null);
-
-  function submit() {
-    // The keyboard would cover the outcome.
-    Keyboard.dismiss();
-    if (complaintProblems(form.values)) scroller.current.scrollTo({ y: 0, animated: false });
-    form.submit();
-  }
-
-  const unsentDraft = question && (
-    <View style={surfaces.card}>
-      <Text role="alert" style={textStyles.cardTitle}>
-        {t("detail.unsent")}
-      </Text>
-      <Text style={textStyles.body}>{form.values.description}</Text>
-      <Button label={t("filing.keepDraft")} onPress={question.onKeep} />
-      <Button look="quiet" label={t("filing.replaceDraft")} onPress={question.onReplace} />
-    </View>
-  );
-
-  const outcome = isLeftOver ? (
-    <Notice look="warning" text={t("filing.earlierSaved")} detail={t("filing.differs")}>
-      <Button
-        small
-        look="quiet"
-        label={t("detail.discard")}
-        onPress={() => form.change(BLANK_COMPLAINT)}
-      />
-    </Notice>
-  ) : (
-    <SubmissionStatus submission={form.status} />
-  );
-
+  // A tab stays mounted. The form does not, so that another tab tells what became of a Submit.
+  const isInFront = useIsFocused();
   return (
     <HomePage title={t("tab.newComplaint")}>
-      <Scroller ref={scroller}>
-        <OfflineNotice />
-        {unsentDraft ?? (
-          <View style={surfaces.card}>
-            <TypePicker {...form.field("type")} />
-            <TextField
-              label={t("filing.description")}
-              icon="create-outline"
-              placeholder={t("filing.prompt")}
-              hint={t("filing.atLeast", { min: DESCRIPTION_MIN })}
-              limit={DESCRIPTION_MAX}
-              lines={4}
-              {...form.field("description")}
-            />
-            <AboutDayField {...form.field("aboutDate")} />
-            <Recipient
-              confidential={form.values.confidential}
-              onChange={(confidential) => form.change({ confidential })}
-            />
-            {outcome}
-            <Button
-              label={t("common.submit")}
-              icon="paper-plane-outline"
-              busy={form.busy}
-              disabled={!online}
-              onPress={submit}
-            />
-          </View>
-        )}
-      </Scroller>
+      {isInFront && <FilingForm params={route.params} />}
     </HomePage>
   );
 }
