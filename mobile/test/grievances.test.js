@@ -122,7 +122,7 @@ describe("News", () => {
     backend.addNote(supervisor, addComplaint(operator).id, { text: "Which date?" });
     await launchAs(operator);
     const tab = () => screen.getByRole("tab", { name: "My Complaints" });
-    expect(tab()).toHaveTextContent(/1/);
+    expect(tab().props.accessibilityHint).toBe("1 waiting");
     await openTab("My Complaints");
     expect(cards()[0]).toHaveTextContent(/Unread/);
     standIn.upset("postRead", { timeOut: true });
@@ -131,7 +131,7 @@ describe("News", () => {
     await setConnected(false);
     await tap("Back");
     expect(cards()[0]).not.toHaveTextContent(/Unread/);
-    expect(tab()).not.toHaveTextContent(/1/);
+    expect(tab().props.accessibilityHint).toBeUndefined();
     seeNo(/unread/);
   });
 

@@ -16,7 +16,6 @@ import {
   launchAs,
   openTab,
   see,
-  seeNo,
   setConnected,
   signIn,
   tap,
