@@ -7,7 +7,6 @@ import { describeInChromium } from "./support/suite.js";
 
 const dateOf = (day) => `${LAST_MONTH}-${day}`;
 const requestCards = (phone) => phone.page.getByTestId("correction-card");
-const openRequests = (phone) => phone.page.getByRole("tab", { name: "Requests" }).click();
 
 describeInChromium("Corrections in Chromium", (app) => {
   const addTeam = () => app.addTeam({ shift: "08:00-17:00", weeklyOff: [] });
@@ -56,9 +55,12 @@ describeInChromium("Corrections in Chromium", (app) => {
     assert.deepEqual(await figures(operator, 10, 12), ["A,0,0,0", "U,,0,0"]);
 
     const desk = await app.signedIn(t, supervisor);
-    await openRequests(desk);
+    await desk.openTab("Requests");
     for (let waiting = 4; waiting > 0; waiting--) {
-      await desk.page.getByRole("tab", { name: `${waiting} waiting` }).waitFor();
+      await desk.page
+        .getByRole("tab", { name: "Requests" })
+        .filter({ hasText: String(waiting) })
+        .waitFor();
       await requestCards(desk).first().click();
       await desk.see("If approved");
       await desk.tap("Approve");
@@ -84,7 +86,7 @@ describeInChromium("Corrections in Chromium", (app) => {
       app.api.correct(operator, { date: dateOf(10), kind: "LEAVE", reason: "Unwell" }),
     );
     const desk = await app.signedIn(t, supervisor);
-    await openRequests(desk);
+    await desk.openTab("Requests");
     await requestCards(desk).click();
     await desk.dropAnswer("**/corrections/*/status");
     await desk.tap("Approve");

@@ -31,12 +31,9 @@ export async function recordDay(db, { id: userId, siteId }, date, times, changes
   });
 }
 
+/** Opens `date` from its month, which must be loaded and on screen. */
 export async function openCalendarDay(phone, date) {
-  const [day, month] = [{ day: "numeric" }, { month: "short" }].map((part) =>
-    new Date(date).toLocaleDateString("en-GB", { ...part, timeZone: "UTC" }),
-  );
-  await phone.page
-    .getByRole("button", { name: new RegExp(`day,? ${day} ${month} \\d{4}`) })
-    .click();
+  const days = phone.page.getByTestId("calendar-day");
+  await days.nth(Number(date.slice(8)) - 1).click();
   await phone.page.getByTestId("day-count").waitFor();
 }

@@ -2,9 +2,10 @@
 import { tourAccount } from "./tours/account.js";
 import { tourAttendance } from "./tours/attendance.js";
 import { tourComplaints } from "./tours/complaints.js";
+import { tourDays } from "./tours/days.js";
 
 /** Each starts and ends at Login, with people of its own. */
-export const TOURS = { tourAccount, tourAttendance, tourComplaints };
+export const TOURS = { tourAccount, tourAttendance, tourComplaints, tourDays };
 
 /** Calls `look(name)` in each state. */
 export async function tour(app, phone, look, tours = Object.values(TOURS)) {

@@ -160,7 +160,7 @@ describe("A supervisor", () => {
     await openFirstRequest("FS");
     await operator.decide(request, { status: "WITHDRAWN" });
     await tap("Approve");
-    see("Withdrawn");
+    ["This request has changed since you opened it", "Withdrawn"].forEach(see);
     ["Request approved", "Approve"].forEach(seeNo);
     await tap("Close");
     see("Nothing is waiting");

@@ -20,6 +20,7 @@ export default function MonthGridDay({ day, isToday, onOpen, style }) {
   return (
     <Tappable
       aria-label={mark ? t("month.markedDay", { date: name, mark: labelOf("mark", mark) }) : name}
+      testID="calendar-day"
       onPress={() => onOpen(date)}
       style={[styles.cell, style]}
     >
