@@ -57,10 +57,7 @@ describeInChromium("Corrections in Chromium", (app) => {
     const desk = await app.signedIn(t, supervisor);
     await desk.openTab("Requests");
     for (let waiting = 4; waiting > 0; waiting--) {
-      await desk.page
-        .getByRole("tab", { name: "Requests" })
-        .filter({ hasText: String(waiting) })
-        .waitFor();
+      await desk.field(`${waiting} waiting`).waitFor();
       await requestCards(desk).first().click();
       await desk.see("If approved");
       await desk.tap("Approve");

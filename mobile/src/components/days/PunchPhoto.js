@@ -31,7 +31,7 @@ export default function PunchPhoto({ photoRef, label, enlarged, onToggle }) {
           <Image
             testID="punch-photo"
             source={uri}
-            alt=""
+            accessibilityLabel=""
             cachePolicy="none"
             contentFit={enlarged ? "contain" : "cover"}
             style={StyleSheet.absoluteFill}

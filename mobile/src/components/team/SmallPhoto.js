@@ -17,7 +17,7 @@ export default function SmallPhoto({ photoRef, name }) {
       key={photoRef}
       testID="small-photo"
       source={uri}
-      alt=""
+      accessibilityLabel=""
       cachePolicy="none"
       style={styles.photo}
     />
