@@ -95,12 +95,16 @@ export const readRecords = recordReader((db, $) => ofPeople(db, $, COUNTED_FIELD
 /** Like `readRecords`, with whole punches. */
 export const readEvidence = recordReader((db, $) => ofPeople(db, $, EVIDENCE_FIELDS));
 
-/** Like `readRecords`, for the days from `since` on, and earlier ones that close after `closesAfter`. */
-export const readLatest = recordReader((db, $) =>
-  ofPeople(db, $, COUNTED_FIELDS).where((eb) =>
-    eb("days.date", ">=", $.since).or("closesAt", ">", $.closesAfter),
-  ),
-);
+const latestReader = (fields) =>
+  recordReader((db, $) =>
+    ofPeople(db, $, fields).where((eb) =>
+      eb("days.date", ">=", $.since).or("closesAt", ">", $.closesAfter),
+    ),
+  );
+
+/** Like those two, for the days from `since` on and earlier ones that close after `closesAfter`. */
+export const readLatest = latestReader(COUNTED_FIELDS);
+export const readLatestEvidence = latestReader(EVIDENCE_FIELDS);
 
 /** Like `readRecords`, for the days without a check-out. */
 export const readUnfinished = recordReader((db, $) =>

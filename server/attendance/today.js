@@ -4,8 +4,8 @@ import { readTimeline } from "../postings/timeline.js";
 import { boundaryOf } from "../sites/sites.js";
 import { isoOrNull, offsetsAround } from "../time.js";
 import { addRecords, readPeople } from "./currentDay.js";
-import { dayOn, nextChangeAt, rangeAround, recentRange } from "./days.js";
-import { readEvidence } from "./records.js";
+import { dayOn, nextChangeAt, rangeAround } from "./days.js";
+import { readEvidence, readLatestEvidence } from "./records.js";
 import { utcDayNear } from "./schedule.js";
 import { readUnsettled } from "./unsettled.js";
 
@@ -34,13 +34,12 @@ const alone = (person) => new Map([[person.userId, person]]);
 
 /** The person of days.js, with all that `toAttendanceDay` needs for today and for `date`. */
 export async function readPerson(executor, userId, now, date) {
-  const recent = recentRange(now);
   const since = utcDayNear(now, -3 - MISSED_CHECK_OUT_DAYS);
   const asked = date ?? since;
   const range = rangeAround(now, { from: asked < since ? asked : since, to: asked });
   const timelines = new Map([[userId, await readTimeline(executor, userId, range)]]);
-  const people = await readPeople(executor, timelines, now, readEvidence);
-  if (date < recent.from || date > recent.to) {
+  const people = await readPeople(executor, timelines, now, readLatestEvidence);
+  if (date && date !== people.get(userId).today) {
     addRecords(people, await readEvidence(executor, [userId], { from: date, to: date }));
   }
   return people.get(userId);
