@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { accepted, refused } from "../testing/client.js";
 import { describeOnEachDatabase } from "../testing/databases.js";
-import { addHoliday, setPosting, setSite } from "../testing/people.js";
+import { setHoliday, setPosting, setSite } from "../testing/people.js";
 import { assertHas, january, startWorkplace } from "./testing/workplace.js";
 
 const DAY_SHIFT = "08:00-17:00";
@@ -133,7 +133,7 @@ describeOnEachDatabase("A posting", (backend) => {
   test("counts a newcomer's month from the day that they joined", async (t) => {
     const posting = { joined: january(19), createdOn: january(19), weeklyOff: ["Sun"] };
     const { server, operator } = await startWorkplace(t, backend, "2027-02-01 09:00", posting);
-    await addHoliday(server.db, january(26), { name: "Republic Day" });
+    await setHoliday(server.db, january(26), { name: "Republic Day" });
     const { days, totals } = await accepted(server.month(operator, { month: "2027-01" }));
     assertHas(totals, { present: 0, absent: 10, off: 2, holiday: 1, noRecord: 0 });
     assert.deepEqual(
@@ -154,7 +154,7 @@ describeOnEachDatabase("A posting", (backend) => {
     const before = await accepted(server.month(operator));
 
     await setSite(server.db, { name: "Dock", timeZone: "Asia/Dubai" });
-    await addHoliday(server.db, january(13), { site: "Dock" });
+    await setHoliday(server.db, january(13), { site: "Dock" });
     const changes = { site: "Dock", department: "Stores", shift: NIGHT_SHIFT };
     await setPosting(server.db, operator, january(14), { ...changes, weeklyOff: ["Mon"] });
     const after = await accepted(server.month(operator));

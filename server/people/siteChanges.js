@@ -56,7 +56,7 @@ export async function planSite(executor, wanted) {
 }
 
 /** A site's settings as the options of `site set` give them. */
-export const describeSettings = (site) => ({
+const describeSettings = (site) => ({
   timeZone: site.timeZone,
   closesAt: site.closingTime,
   at: site.lat === null ? null : `${site.lat},${site.lng}`,

@@ -37,7 +37,7 @@ const toSite = (row) => ({
   resolveDays: row.resolveDays,
 });
 
-export const weekdaysOf = (weeklyOff) =>
+const weekdaysOf = (weeklyOff) =>
   weeklyOff === null ? null : weeklyOff.split(",").filter(Boolean);
 
 class Timeline {

@@ -41,12 +41,9 @@ export const boundaryOf = ({ name, lat, lng, radiusM }) =>
 
 const selectSites = (db) => db.selectFrom("sites").select(["id", "name", ...SITE_SETTINGS]);
 
-const siteById = prepareOne((db, $) => selectSites(db).where("id", "=", $.id));
 const siteByKey = prepareOne((db, $) => selectSites(db).where("nameKey", "=", $.nameKey));
 
 export const listSites = prepare((db) => selectSites(db).orderBy("nameKey"));
-
-export const readSite = (executor, id) => siteById(executor, { id });
 
 export const readSitesById = async (executor) =>
   new Map((await listSites(executor)).map((site) => [site.id, site]));
