@@ -9,6 +9,8 @@ const MIGRATIONS = [{ tables: createInitialSchema }, FORMAT_2_STEPS];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
+const REPORT_EVERY_MS = 5000;
+
 export const READ_VERSION = `SELECT max(version) AS version FROM "schemaVersions"`;
 
 const FIND_VERSION_TABLE = {
@@ -41,6 +43,25 @@ export const databaseChanged = () =>
     new Error("it was upgraded, moved or replaced while in use. Restart the server."),
   );
 
+/** Reports `title`, and gives a `tx` that repeats it now and then between statements. */
+function reporting(tx, title, report) {
+  const startedAt = performance.now();
+  let reportedAt = startedAt;
+  report(title);
+  return tx.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      if (performance.now() - reportedAt > REPORT_EVERY_MS) {
+        reportedAt = performance.now();
+        report(`${title} (${Math.round((reportedAt - startedAt) / 1000)} s so far)`);
+      }
+      // SQLite blocks the event loop, and requests that came meanwhile are owed their 503.
+      await nextTurn();
+      return result;
+    },
+  });
+}
+
 /**
  * Brings the schema to `upTo` inside a transaction of `db.reshape`, and returns the version that it
  * found. `report(text)` hears of each step of an upgrade, and nothing of a new database.
@@ -54,14 +75,8 @@ export async function applyMigrations(db, tx, { upTo = SCHEMA_VERSION, report } 
   for (let version = found + 1; version <= upTo; version++) {
     const steps = Object.entries(MIGRATIONS[version - 1]);
     for (const [index, [subject, step]] of steps.entries()) {
-      if (found > 0) {
-        report?.(
-          `Upgrading to format ${version}, step ${index + 1} of ${steps.length}: ${subject}`,
-        );
-      }
-      // SQLite blocks the event loop, and requests that came meanwhile are owed their 503.
-      await nextTurn();
-      await step(tx, db.dialect);
+      const title = `Upgrading to format ${version}, step ${index + 1} of ${steps.length}: ${subject}`;
+      await step(found > 0 && report ? reporting(tx, title, report) : tx, db.dialect);
     }
     await tx.insertInto("schemaVersions").values({ version }).execute();
   }
