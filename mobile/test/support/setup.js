@@ -10,6 +10,9 @@ jest.mock(
 // With no address, a request goes nowhere unless its test has named a server of its own.
 jest.mock("../../src/device/serverAddress", () => ({ serverAddress: jest.fn() }));
 
+// The iOS preset lacks its native module.
+jest.mock("react-native/Libraries/Settings/Settings", () => ({ default: {} }));
+
 // The real icon loads its font after mounting, outside any test's control.
 jest.mock("@expo/vector-icons/Ionicons", () => {
   const glyphs = require("../../plugins/iconSubset").usedGlyphs();
