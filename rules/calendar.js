@@ -10,7 +10,14 @@ export const DAY_MS = 24 * HOUR_MS;
 /** Monday first. */
 export const WEEKDAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
 
-export const utcDayAt = (instant) => new Date(instant).toISOString().slice(0, 10);
+export const twoDigits = (number) => (number < 10 ? `0${number}` : `${number}`);
+
+// Several times as fast as toISOString, and a timesheet needs a million of them.
+export function utcDayAt(instant) {
+  const date = new Date(instant);
+  const year = String(date.getUTCFullYear()).padStart(4, "0");
+  return `${year}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
 
 /** The calendar day of a Date, in that Date's zone. */
 export const dayOf = (date) => formatISO(date, { representation: "date" });

@@ -1,7 +1,7 @@
 // A site's clock without Intl, which phones cannot be trusted with. A "local time" is
 // yyyy-mm-ddTHH:MM on that clock. `offsets` describes it for a few days: `{before, after}` are
 // minutes east of UTC, on either side of `changesAt`, which is an instant or null.
-import { isDay, MINUTE_MS, shiftDay } from "./calendar.js";
+import { isDay, MINUTE_MS, shiftDay, twoDigits, utcDayAt } from "./calendar.js";
 import { isClockTime, parseShift } from "./workday.js";
 
 export const UTC_OFFSETS = { before: 0, after: 0, changesAt: null };
@@ -15,8 +15,11 @@ export const isLocalTime = (value) =>
 const offsetAt = (instant, { before, after, changesAt }) =>
   changesAt !== null && instant >= changesAt ? after : before;
 
-export const localAt = (instant, offsets) =>
-  new Date(instant + offsetAt(instant, offsets) * MINUTE_MS).toISOString().slice(0, 16);
+export function localAt(instant, offsets) {
+  const wallClock = new Date(instant + offsetAt(instant, offsets) * MINUTE_MS);
+  const time = `${twoDigits(wallClock.getUTCHours())}:${twoDigits(wallClock.getUTCMinutes())}`;
+  return `${utcDayAt(wallClock.getTime())}T${time}`;
+}
 
 /** A time that daylight saving skips moves forward; a repeated one takes its first occurrence. */
 export function instantOfLocal(localTime, { before, after, changesAt }) {
