@@ -14,7 +14,7 @@ import {
   worked,
 } from "../testing/corrections.js";
 import { describeOnEachDatabase } from "../testing/databases.js";
-import { setSite } from "../testing/people.js";
+import { setPosting, setSite } from "../testing/people.js";
 import { raceAgainst } from "../testing/races.js";
 import { closeMonth, reopenMonth } from "./monthLock.js";
 
@@ -86,6 +86,19 @@ describeOnEachDatabase("locking a month", (backend) => {
       assert.notEqual((await api.checkIn(operator, { date: january("31") })).status, 200);
       assert.deepEqual(await monthNow(), before);
     }
+  });
+
+  test("a day without a zone of its own keeps the one it was locked in", async (t) => {
+    const { api, setClock, operator, punch } = await startPlant(t, backend);
+    await punch("13T08:00", "13T17:00");
+    await setPosting(api.db, operator, january("01"), { site: "Dock" });
+    setClock("2027-02-03T12:00Z");
+    await closeMonth(api.db, MONTH);
+    const before = await accepted(api.day(operator, january("13")));
+    await setSite(api.db, { name: "Dock", timeZone: "Asia/Kolkata" });
+    assert.deepEqual(await accepted(api.day(operator, january("13"))), before);
+    await reopenMonth(api.db, MONTH);
+    assert.equal((await accepted(api.day(operator, january("13")))).lateMinutes, 330);
   });
 
   test("a write that arrived before the lock cannot commit after it", async (t) => {
