@@ -42,7 +42,7 @@ function countSpans(date, spans, { shift, grace, restDay, offsets }) {
 }
 
 /** `{minutesWorked, lateMinutes, overtimeMinutes}` for these periods, under a day's `terms`. */
-export function countPeriods(date, periods, terms) {
+function countPeriods(date, periods, terms) {
   const spans = periods.map((period) => spanOf(period, terms.offsets));
   return countSpans(date, spans, terms);
 }
@@ -61,7 +61,7 @@ function emptyMarkOf(facts) {
   return weeklyOff === null || date < facts.accountMadeOn ? MARK.NO_RECORD : MARK.ABSENT;
 }
 
-/** All that `countPeriods` and `previewDay` need to know of a day. */
+/** All that counting needs to know of a day besides its periods. The app previews with it. */
 export function termsOf(facts) {
   const { shift, grace, offsets } = facts;
   const emptyMark = emptyMarkOf(facts);

@@ -12,7 +12,8 @@ import { dayAt, serverTimeZone } from "../time.js";
 
 // A day closes within two more dates, and one site's date may be two ahead of another's.
 const OPEN_DAYS_MAX = 4;
-const NAMED_MAX = 40;
+// Everyone's day may be open, and all that anyone can do about it is wait.
+const OPEN_NAMED_MAX = 20;
 
 /** The date in whichever site is furthest east. */
 async function latestDate(tx, now) {
@@ -37,14 +38,14 @@ async function findOpenDays(tx, userIds, month, today, now) {
   return open;
 }
 
-function listed(heading, days, accounts) {
+function listed(heading, days, accounts, max = Infinity) {
   if (days.length === 0) return [];
   const lines = days.map(({ userId, date, id }) => {
     const { employeeCode, name } = accounts.get(userId);
     return `  ${date}  ${employeeCode}  ${name}${id ? `  ${id}` : ""}`;
   });
-  const more = lines.length > NAMED_MAX ? [`  and ${lines.length - NAMED_MAX} more`] : [];
-  return [heading, ...lines.sort().slice(0, NAMED_MAX), ...more];
+  const more = lines.length > max ? [`  and ${lines.length - max} more`] : [];
+  return [heading, ...lines.sort().slice(0, max), ...more];
 }
 
 /** Lines that name what keeps the month from being locked; none if nothing does. */
@@ -61,7 +62,7 @@ async function obstaclesTo(tx, month, { allowUnsettled }) {
   const unsettled = allowUnsettled ? [] : await findUnsettledDays(tx, range, now);
   return [
     ...(toCome.length > 0 ? [`Days still to come: ${toCome[0]} to ${range.to}`] : []),
-    ...listed("Days still open:", open, accounts),
+    ...listed("Days still open:", open, accounts, OPEN_NAMED_MAX),
     ...listed("Pending corrections (see: oag correction list):", pending, accounts),
     ...listed("Unsettled days (correct them, or add --allow-unsettled):", unsettled, accounts),
   ];

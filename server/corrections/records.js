@@ -9,12 +9,12 @@ import { isoOrNull } from "../time.js";
 export const PENDING = sql.lit(CORRECTION_STATUS.PENDING);
 
 /** The column of `users` that makes a person's corrections visible to a caller in each role. */
-export const READER_COLUMN = {
+const READER_COLUMN = {
   [ROLE.OPERATOR]: "users.id",
   [ROLE.SUPERVISOR]: "users.supervisorId",
 };
 
-export const selectCorrections = (db) =>
+const selectCorrections = (db) =>
   db
     .selectFrom("corrections")
     .innerJoin("users", "users.id", "corrections.userId")
@@ -22,7 +22,7 @@ export const selectCorrections = (db) =>
     .select(["periods", "reason", "corrections.createdAt"])
     .select(["employeeCode", "name", "supervisorId"]);
 
-export const toRow = (stored) => ({ ...stored, periods: JSON.parse(stored.periods) });
+const toRow = (stored) => ({ ...stored, periods: JSON.parse(stored.periods) });
 
 // No correction is longer than the longest leave, which bounds the search from below.
 const touching = (query, $) =>

@@ -19,8 +19,8 @@ export const LETTER = {
   [MARK.UNSETTLED]: "U",
 };
 
-export const WHO_COLUMNS = ["employeeCode", "name", "department", "site"];
-export const TOTAL_COLUMNS = Object.keys(totalsOf([]));
+const WHO_COLUMNS = ["employeeCode", "name", "department", "site"];
+const TOTAL_COLUMNS = Object.keys(totalsOf([]));
 
 export const summaryColumns = (dates) => [
   ...WHO_COLUMNS,

@@ -1,5 +1,5 @@
 // Writes tables as the sheets of a workbook that prints well.
-import { createWriteStream, renameSync, rmSync } from "node:fs";
+import { createWriteStream, existsSync, renameSync, rmSync } from "node:fs";
 import { finished } from "node:stream/promises";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import ExcelJS from "exceljs";
@@ -130,7 +130,7 @@ export async function writeWorkbook(file, tables, onProgress) {
     await Promise.all([finished(stream), fill()]);
     renameSync(unfinished, file);
   } catch (error) {
-    rmSync(unfinished, { force: true });
+    if (existsSync(unfinished)) rmSync(unfinished);
     throw error.syscall ? new PlainError(`Cannot write ${file} (${error.message}).`) : error;
   }
 }
