@@ -16,7 +16,8 @@ const createTables = (clustered) => [
   `CREATE TABLE holidays (date text NOT NULL, "siteId" text REFERENCES sites, name text NOT NULL)`,
   `CREATE UNIQUE INDEX holidays_by_date ON holidays (date, coalesce("siteId", ''))`,
 
-  `CREATE TABLE "lockedMonths" (month text PRIMARY KEY) ${clustered}`,
+  // "timeZones" is JSON: each site's zone by its id, as it was at the locking.
+  `CREATE TABLE "lockedMonths" (month text PRIMARY KEY, "timeZones" text NOT NULL) ${clustered}`,
 
   `ALTER TABLE users ADD COLUMN "foldedKey" text NOT NULL DEFAULT ''`,
   `ALTER TABLE users ADD COLUMN "passwordIsTemporary" integer NOT NULL DEFAULT 0`,
