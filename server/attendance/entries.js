@@ -3,7 +3,7 @@ import { countDay, DAY_STATE, daysIn, monthOf } from "#rules";
 import { liveCorrections } from "../corrections/records.js";
 import { readTimelines } from "../postings/timeline.js";
 import { readHolidays } from "../sites/holidays.js";
-import { lockedMonthsIn } from "../sites/lockedMonths.js";
+import { readLockedZones } from "../sites/lockedMonths.js";
 import { offsetsAround } from "../time.js";
 import { addRecords, readPeople } from "./currentDay.js";
 import { dayOn, rangeAround } from "./days.js";
@@ -13,12 +13,15 @@ import { readRecords } from "./records.js";
 export async function readFacts(executor, people, range, now) {
   const corrections = await liveCorrections(executor, { userIds: [...people.keys()], ...range });
   const holidayOn = await readHolidays(executor, range);
-  const lockedMonths = await lockedMonthsIn(executor, range);
+  const lockedZones = await readLockedZones(executor, range);
   return (person, date) => {
     const day = dayOn(person, date, now);
-    const { posting, timeZone, checkIn, checkOut } = day;
-    const locked = lockedMonths.includes(monthOf(date));
-    // A locked month's counts stand, even if new hours or a clock put back would reopen its days.
+    const { posting, checkIn, checkOut } = day;
+    // A locked month's counts stand, even if its site gets new hours or the clock is put back.
+    const zones = lockedZones.get(monthOf(date));
+    const locked = zones !== undefined;
+    const hasOwnZone = day.recorded && day.siteId === posting.site.id;
+    const timeZone = (!hasOwnZone && zones?.[posting.site.id]) || day.timeZone;
     const state = locked ? DAY_STATE.CLOSED : day.state;
     return {
       date,

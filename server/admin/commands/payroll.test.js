@@ -5,7 +5,7 @@ import { test } from "node:test";
 import { accepted, refused } from "../../testing/client.js";
 import { leave, REVOKE } from "../../testing/corrections.js";
 import { describeOnEachDatabase, sqliteBackend } from "../../testing/databases.js";
-import { addHoliday } from "../../testing/people.js";
+import { setHoliday } from "../../testing/people.js";
 import { freezeClock, rowsOf, startServer } from "../../testing/server.js";
 import { commandLine, readCsv } from "../testing/oag.js";
 
@@ -75,7 +75,7 @@ test("the administrator decides in a supervisor's place, and is named for it", a
 describeOnEachDatabase("oag month lock", (backend) => {
   test("a locked month exports the same figures whatever is tried afterwards", async (t) => {
     const { api, supervisor, operator, oag } = await startUnsettled(t, backend);
-    await addHoliday(api.db, "2024-02-14");
+    await setHoliday(api.db, "2024-02-14");
     await api.addPerson({ employeeCode: "E2", joined: "2024-02-20" });
     await api.addPerson({ employeeCode: "E3", lastDay: "2024-02-10", active: 0 });
     const enter = (body) => api.correct(supervisor, { ...body, userId: operator.id });

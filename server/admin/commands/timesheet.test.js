@@ -5,7 +5,7 @@ import { test } from "node:test";
 import ExcelJS from "exceljs";
 import { accepted } from "../../testing/client.js";
 import { describeOnEachDatabase, sqliteBackend } from "../../testing/databases.js";
-import { addHoliday, setPosting, setSite } from "../../testing/people.js";
+import { setHoliday, setPosting, setSite } from "../../testing/people.js";
 import { freezeClock, startServer } from "../../testing/server.js";
 import { commandLine, readCsv } from "../testing/oag.js";
 
@@ -23,7 +23,7 @@ async function startFebruary(t, backend) {
   const api = await startServer(t, backend);
   await setSite(api.db, { timeZone: "Asia/Kolkata", lat: 13.5, lng: 77.5 });
   await setSite(api.db, { name: "Dock", timeZone: "Asia/Kolkata" });
-  await addHoliday(api.db, "2024-02-23", { site: "Plant" });
+  await setHoliday(api.db, "2024-02-23", { site: "Plant" });
   const supervisor = await api.addPerson({ role: "supervisor", name: "Supervisor 01" });
   const posting = { shift: "08:00-17:00", weeklyOff: ["Sun"], joined: "2024-02-19" };
   const operator = await api.addPerson({

@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { HOUR_MS, MARK, shiftDay, WEEKDAYS } from "#rules";
 import { accepted } from "../../testing/client.js";
 import { describeOnEachDatabase } from "../../testing/databases.js";
-import { addHoliday, setPosting, setSite } from "../../testing/people.js";
+import { setHoliday, setPosting, setSite } from "../../testing/people.js";
 import { freezeClock, startServer } from "../../testing/server.js";
 import { LETTER } from "../exports/timesheet.js";
 import { commandLine, readCsv } from "../testing/oag.js";
@@ -51,7 +51,7 @@ describeOnEachDatabase("the timesheet and the API", (backend) => {
     const setClock = freezeClock(t, START);
     const api = await startServer(t, backend);
     for (const timeZone of ZONES) await setSite(api.db, { name: timeZone, timeZone });
-    await addHoliday(api.db, "2024-03-29", { site: ZONES[1] });
+    await setHoliday(api.db, "2024-03-29", { site: ZONES[1] });
     const supervisor = await api.addPerson({ role: "supervisor" });
     const people = fc.sample(person, { seed: 13, numRuns: 20 });
     for (const each of people) {
