@@ -19,8 +19,8 @@ import { useResource } from "../store/reads";
 import { formatShift, formatShortDay } from "../utils/format";
 import { t } from "../utils/text";
 
-const postingOf = ({ shift, site, department }) =>
-  [shift && t("day.shift", { times: formatShift(shift) }), site, department]
+const postingOf = ({ user, shift, site, department }) =>
+  [user.employeeCode, shift && t("day.shift", { times: formatShift(shift) }), site, department]
     .filter(Boolean)
     .join(" · ");
 

@@ -9,15 +9,26 @@ const corrections = defineRecords("corrections");
 
 const isPending = ({ status }) => status === CORRECTION_STATUS.PENDING;
 
-export const correctionList = defineResource({
-  name: "correctionList",
-  fetch: (params, page) => getCorrections({ ...params, ...page }),
+const list = {
   staleOn: [TOPIC.CORRECTIONS],
   offline: "pinned",
   paging: true,
   records: corrections,
-  belongs: (correction, { status }) =>
-    status === "all" || (status === "pending") === isPending(correction),
+};
+
+export const ownRequests = defineResource({
+  ...list,
+  name: "ownRequests",
+  fetch: (_params, page) => getCorrections({ status: "all", ...page }),
+  belongs: () => true,
+});
+
+/** A supervisor's, by `status`: "pending" or "decided". It keeps pace with their tab's count. */
+export const teamRequests = defineResource({
+  ...list,
+  name: "teamRequests",
+  fetch: (params, page) => getCorrections({ ...params, ...page }),
+  belongs: (correction, { status }) => (status === "pending") === isPending(correction),
   refreshEveryMs: 60_000,
 });
 

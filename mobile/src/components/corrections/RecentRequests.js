@@ -1,7 +1,7 @@
 import { CORRECTION_STATUS, shiftDay } from "@oag/rules";
 import { useNavigation } from "@react-navigation/native";
 
-import { correctionList } from "../../store/corrections";
+import { ownRequests } from "../../store/corrections";
 import { useResource } from "../../store/reads";
 import { t } from "../../utils/text";
 import LinkRow from "../ui/LinkRow";
@@ -16,7 +16,7 @@ const changedAt = ({ history }) => history.at(-1).at;
 /** The operator's requests that are pending, or were decided in the week up to `today`. */
 export default function RecentRequests({ today }) {
   const { navigate } = useNavigation();
-  const all = useResource(correctionList, { status: "all" }).data?.items ?? [];
+  const all = useResource(ownRequests).data?.items ?? [];
   if (all.length === 0) return null;
 
   const since = shiftDay(today, -NEWS_DAYS);

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 
 import { DAY_NOTE_LOOK, MARK_LOOK } from "../../constants/dayLooks";
 import { space } from "../../constants/metrics";
@@ -22,21 +22,23 @@ const COUNTS = [
 export default function MonthTotals({ month: { days, totals } }) {
   // Without a shift, overtime is unknown rather than none.
   const knowsOvertime = totals.overtimeMinutes > 0 || days.some(({ shift }) => shift);
+  // Side by side, until larger text needs the whole width.
+  const { fontScale } = useWindowDimensions();
   const figure = (label, value, style) => (
     <View accessible testID={label}>
-      <Text style={[textStyles.title, styles.onNavy, style]}>{value}</Text>
+      <Text style={[textStyles.cardTitle, styles.onNavy, style]}>{value}</Text>
       <Text style={[textStyles.caption, styles.onNavySoft]}>{t(label)}</Text>
     </View>
   );
 
   return (
     <View style={styles.cards}>
-      <View style={[surfaces.card, surfaces.navy, styles.card]}>
+      <View style={[surfaces.card, surfaces.navy, styles.card, { flexBasis: 128 * fontScale }]}>
         {figure("month.daysPresent", totals.present, styles.headline)}
         {figure("month.worked", formatMinutes(totals.minutesWorked))}
         {knowsOvertime && figure("month.overtime", formatMinutes(totals.overtimeMinutes))}
       </View>
-      <View style={[surfaces.card, styles.card]}>
+      <View style={[surfaces.card, styles.card, { flexBasis: 150 * fontScale }]}>
         {COUNTS.filter(({ total, evenAtZero }) => evenAtZero || totals[total] > 0).map(
           ({ total, label, tone, icon }) => (
             <View key={total} accessible testID={label} style={styles.count}>
@@ -54,9 +56,15 @@ export default function MonthTotals({ month: { days, totals } }) {
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  card: { flexGrow: 1, gap: space.sm, justifyContent: "center", maxWidth: "100%", padding: 14 },
-  headline: { fontSize: 32 },
+  cards: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  card: {
+    flexGrow: 1,
+    gap: space.sm,
+    justifyContent: "center",
+    maxWidth: "100%",
+    padding: space.md,
+  },
+  headline: { fontSize: 32, fontWeight: "800" },
   onNavy: { color: palette.onNavy },
   onNavySoft: { color: palette.onNavySoft },
   count: { alignItems: "center", flexDirection: "row", gap: 6 },

@@ -11,7 +11,7 @@ import { formatShift, formatShortDay } from "../../utils/format";
 import { groupOf } from "../../utils/team";
 import { t } from "../../utils/text";
 import DayHours from "../days/DayHours";
-import Avatar from "../ui/Avatar";
+import InitialsDisc from "../ui/InitialsDisc";
 import EnumPill from "../ui/EnumPill";
 import Icon from "../ui/Icon";
 import Tappable from "../ui/Tappable";
@@ -38,7 +38,7 @@ export default function MemberCard({ member, shownDate }) {
         {day.photoRef ? (
           <SmallPhoto photoRef={day.photoRef} name={user.name} />
         ) : (
-          <Avatar name={user.name} />
+          <InitialsDisc name={user.name} />
         )}
         <View style={styles.words}>
           <Text style={textStyles.cardTitle}>{user.name}</Text>

@@ -3,14 +3,14 @@ import { StyleSheet } from "react-native";
 
 import { corners } from "../../constants/metrics";
 import { usePhoto } from "../../store/photos";
-import Avatar from "../ui/Avatar";
+import InitialsDisc from "../ui/InitialsDisc";
 
 const SIZE = 48;
 
 /** A check-in's photo, for beside a name. Initials stand in while there is none to show. */
 export default function SmallPhoto({ photoRef, name }) {
   const { uri } = usePhoto(photoRef, "small");
-  if (!uri) return <Avatar name={name} size={SIZE} />;
+  if (!uri) return <InitialsDisc name={name} size={SIZE} />;
   // Keyed, so that a recycled row never shows the last person's face.
   return (
     <Image

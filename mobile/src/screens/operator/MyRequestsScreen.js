@@ -1,12 +1,12 @@
 import CorrectionCard from "../../components/corrections/CorrectionCard";
 import List from "../../components/ui/List";
 import Page from "../../components/ui/Page";
-import { correctionList } from "../../store/corrections";
+import { ownRequests } from "../../store/corrections";
 import { useResource } from "../../store/reads";
 import { t } from "../../utils/text";
 
 export default function MyRequestsScreen({ navigation }) {
-  const resource = useResource(correctionList, { status: "all" });
+  const resource = useResource(ownRequests);
   return (
     <Page
       tag={t("tab.attendance")}

@@ -6,7 +6,7 @@ import MemberCard from "../../components/team/MemberCard";
 import ChoiceChips from "../../components/ui/ChoiceChips";
 import List from "../../components/ui/List";
 import Section from "../../components/ui/Section";
-import { correctionList } from "../../store/corrections";
+import { teamRequests } from "../../store/corrections";
 import { unsettledDays } from "../../store/days";
 import { useResource } from "../../store/reads";
 import { t } from "../../utils/text";
@@ -44,7 +44,7 @@ function renderRow(row) {
 export default function RequestsScreen() {
   const [status, setStatus] = useState("pending");
   const isPending = status === "pending";
-  const requests = useResource(correctionList, { status });
+  const requests = useResource(teamRequests, { status });
   const unsettled = useResource(unsettledDays, undefined, { enabled: isPending });
   const resource = isPending ? withUnsettled(requests, unsettled) : requests;
 
