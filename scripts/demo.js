@@ -22,14 +22,40 @@ function addPerson(person, options) {
   return { ...person, password: String(stdout).trim() };
 }
 
-function invitation(url, operator, supervisor) {
+function addPair(options) {
+  const supervisor = addPerson(SUPERVISOR, options);
+  return { Operator: addPerson(OPERATOR, options), Supervisor: supervisor };
+}
+
+async function addSample(folder) {
+  progress("Making a month of sample records...");
+  const { fillWithSample } = await import("./sample/fill.js");
+  const { OFFICER, OPERATORS, SUPERVISOR } = await import("./sample/story.js");
+  const password = await fillWithSample(folder);
+  return {
+    Operator: { code: OPERATORS[0].employeeCode, password },
+    Supervisor: { code: SUPERVISOR, password },
+    Officer: { code: OFFICER, password },
+  };
+}
+
+function invitation(url, accounts) {
+  const lines = Object.entries(accounts).map(
+    ([label, { code, password }]) =>
+      `  ${label.padEnd(12)} Employee ID: ${code.padEnd(8)} Password: ${password}`,
+  );
   return `
 The demo is running at ${url}
 
-  Operator     Employee ID: ${operator.code}    Password: ${operator.password}
-  Supervisor   Employee ID: ${supervisor.code}   Password: ${supervisor.password}
+${lines.join("\n")}
 
 Press Ctrl+C to stop it. Everything entered is then deleted.`;
+}
+
+function wantsSample() {
+  const given = process.argv.slice(2);
+  if (given.every((option) => option === "--sample")) return given.length > 0;
+  throw new StepFailure("The demo's only option is --sample: npm run demo -- --sample");
 }
 
 async function chosenPort() {
@@ -42,6 +68,7 @@ async function chosenPort() {
 }
 
 await runScript(async () => {
+  const withSample = wantsSample();
   await installServer();
   await buildWebIfStale();
   const port = await chosenPort();
@@ -53,12 +80,11 @@ await runScript(async () => {
     const LOG_LEVEL = process.env.LOG_LEVEL || "warn";
     const env = { ...DEMO_ENV, PORT: String(port), DATA_DIR: folder, LOG_LEVEL };
     const options = { cwd: folder, env };
-    const supervisor = addPerson(SUPERVISOR, options);
-    const operator = addPerson(OPERATOR, options);
+    const accounts = withSample ? await addSample(folder) : addPair(options);
 
     function onLine(line) {
       const url = /^Listening on (\S+)/.exec(line)?.[1];
-      if (url) console.log(invitation(url, operator, supervisor));
+      if (url) console.log(invitation(url, accounts));
       else progress(line);
     }
     return await runNode([OAG, "serve"], { ...options, stdio: ["ignore", "pipe", 2], onLine });
