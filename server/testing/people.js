@@ -112,5 +112,3 @@ export async function addTeam(db) {
 /** Changes columns of the account. For a site or a department, see `setPosting`. */
 export const setPerson = (tx, { id }, changes) =>
   tx.updateTable("users").set(changes).where("id", "=", id).execute();
-
-export { setHoliday as addHoliday };
