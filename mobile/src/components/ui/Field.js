@@ -35,6 +35,6 @@ export default function Field({ label, error, hint, counter, style, children }) 
 const styles = StyleSheet.create({
   field: { gap: 6 },
   footer: { flexDirection: "row", gap: space.md },
-  note: { flex: 1 },
+  note: { flex: 1, minWidth: 0 },
   error: { color: tones.red.color, fontWeight: "700" },
 });

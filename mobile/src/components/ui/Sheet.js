@@ -136,7 +136,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingVertical: space.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   footer: {
     borderTopColor: palette.well,
     borderTopWidth: 1,

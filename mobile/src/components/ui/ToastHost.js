@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.gutter,
   },
-  text: { color: palette.onNavy, flex: 1 },
+  text: { color: palette.onNavy, flex: 1, minWidth: 0 },
 });
