@@ -8,6 +8,7 @@ import { openCalendarDay, recordDay, TODAY } from "./support/days.js";
 import { describeInChromium } from "./support/suite.js";
 
 const SHIFT = "08:00-17:00";
+const SMALL_PHONE = { viewport: { width: 360, height: 640 } };
 const NONE = "No complaints in this period";
 
 const allThatIsStored = (phone) =>
@@ -73,8 +74,9 @@ describeInChromium("Grievances in Chromium", (app) => {
   test("a complaint about a supervisor reaches only the officer, and so does its sequel", async (t) => {
     const team = await app.addTeam();
     const officerAccount = await addOfficer(app.db, team.site);
-    const operator = await app.signedIn(t, team.operator);
+    const operator = await app.signedIn(t, team.operator, SMALL_PHONE);
     await operator.openTab("New Complaint");
+    assert.ok(await operator.isInSight(operator.button("Submit")));
     await checkbox(operator, "grievance officer").click();
     await operator.see(/^Test Officer, the grievance officer, will read this/);
     await operator.fileComplaint("Other", "My supervisor shouts at me");
@@ -138,7 +140,7 @@ describeInChromium("Grievances in Chromium", (app) => {
     await backdateComplaints(app.db, operator, [9 * DAY_MS, 90 * DAY_MS]);
     await accepted(app.api.file(operator));
     await app.db.write((tx) => setPerson(tx, supervisor, { passwordIsTemporary: 1 }));
-    const phone = await app.signedIn(t, supervisor, { viewport: { width: 360, height: 640 } });
+    const phone = await app.signedIn(t, supervisor, SMALL_PHONE);
     for (const words of ["Choose your own password", "1 unread", "1 older unresolved"]) {
       await phone.see(words);
     }

@@ -1,7 +1,8 @@
 import { complaintProblems, DESCRIPTION_MAX, DESCRIPTION_MIN } from "@oag/rules";
 import { useRef } from "react";
-import { Keyboard, Text, View } from "react-native";
+import { Keyboard, StyleSheet, Text, View } from "react-native";
 
+import { space } from "../../constants/metrics";
 import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
 import { useOnline } from "../../store/connection";
@@ -58,7 +59,7 @@ export default function FilingForm({ params }) {
     <Scroller ref={scroller}>
       <OfflineNotice />
       {unsentDraft ?? (
-        <View style={surfaces.card}>
+        <View style={[surfaces.card, styles.form]}>
           <TypePicker {...form.field("type")} />
           <TextField
             label={t("filing.description")}
@@ -66,7 +67,7 @@ export default function FilingForm({ params }) {
             placeholder={t("filing.prompt")}
             hint={t("filing.atLeast", { min: DESCRIPTION_MIN })}
             limit={DESCRIPTION_MAX}
-            lines={4}
+            lines={3}
             {...form.field("description")}
           />
           <AboutDayField {...form.field("aboutDate")} />
@@ -87,3 +88,8 @@ export default function FilingForm({ params }) {
     </Scroller>
   );
 }
+
+const styles = StyleSheet.create({
+  // Tight enough for Submit to show on a 360x640 phone.
+  form: { gap: space.md },
+});
