@@ -14,12 +14,12 @@ import { DAYS, GATE, OFFICER, OPERATORS, SUPERVISOR, tellStory, WEEKLY_OFF } fro
 
 const SITE = "Demo Site";
 
-async function addStaff(db, password) {
+async function addStaff(db, password, joined) {
   const requests = [
     { employeeCode: SUPERVISOR, name: "Supervisor 01", role: "supervisor" },
     { employeeCode: OFFICER, name: "Supervisor 02", role: "supervisor" },
     ...OPERATORS.map(({ employeeCode, name, shift }) => ({
-      ...{ employeeCode, name, shift },
+      ...{ employeeCode, name, shift, joined },
       ...{ role: "operator", supervisorCode: SUPERVISOR, weeklyOff: WEEKLY_OFF },
     })),
   ].map((person) => ({ ...person, department: "Operations", site: SITE, mustExist: false }));
@@ -50,15 +50,16 @@ export async function fillWithSample(folder) {
   const until = realNow();
   const timeZone = serverTimeZone();
   const today = dayAt(until, timeZone);
+  const joined = shiftDay(today, -DAYS);
   const holiday = shiftDay(today, -15);
   const password = randomPassword();
 
-  let now = instantAt(shiftDay(today, -DAYS - 1), "12:00", timeZone);
+  let now = instantAt(shiftDay(joined, -1), "12:00", timeZone);
   const db = await openDatabase(settings, { create: true });
   const app = buildApp({ db, settings, webAppDir: "" });
   Date.now = () => now;
   try {
-    await addStaff(db, password);
+    await addStaff(db, password, joined);
     await markHoliday(db, { date: holiday, name: "Founders' Day" });
     for (const { at, run } of await tellStory(callerOn(app, password), {
       today,

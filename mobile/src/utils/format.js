@@ -76,7 +76,7 @@ export const formatDistance = (metres) =>
 export const formatCoordinates = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
 export const initialsOf = (name) =>
-  (name.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? [])
+  (name.match(/\p{L}[\p{L}\p{N}\p{M}]*/gu) ?? [])
     .slice(0, 2)
     .map((word) => [...word][0].toUpperCase())
     .join("");

@@ -27,7 +27,7 @@ test.each([
   [formatMinutes, 480, "8 h 0 min"],
   [formatDistance, 355.8, "356 m"],
   [formatDistance, 27_049, "27 km"],
-  [initialsOf, "operator 01", "O0"],
+  [initialsOf, "operator 01", "O"],
 ])("%p of %j is %s", (format, value, expected) => {
   expect(plain(format(value))).toBe(expected);
 });
