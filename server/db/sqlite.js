@@ -72,6 +72,8 @@ function createWriter(file, options, check) {
     },
     tryBegin() {
       try {
+        // Or this could open, and keep, another file that has taken the name.
+        if (!connection) check?.();
         // SQLite's own waiting would stop the event loop; the write queue waits instead.
         connection ??= openConnection(file, { ...options, timeout: 0 });
         connection.run("BEGIN IMMEDIATE");
