@@ -5,5 +5,5 @@ export default function PillRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "center", flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  row: { alignItems: "center", flexDirection: "row", flexWrap: "wrap", gap: 6, maxWidth: "100%" },
 });

@@ -7,7 +7,7 @@ import { palette, tones } from "../../constants/palette";
 import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
 import { hideToast, useToast } from "../../store/toast";
-import { t } from "../../utils/text";
+import { t, useLanguage } from "../../utils/text";
 import Icon from "./Icon";
 import { useAnnouncement } from "./useAnnouncement";
 
@@ -15,6 +15,7 @@ const SHOWN_MS = 4000;
 const ABOVE_TAB_BAR = 88;
 
 export default function ToastHost() {
+  useLanguage();
   const toast = useToast((state) => state.toast);
   const insets = useSafeAreaInsets();
   const text = toast && t(toast.message);
