@@ -73,7 +73,7 @@ describeInChromium("Tamil in Chromium", (app) => {
     await read(ta("timeline.filed"));
 
     const day = await accepted(app.api.today(operator));
-    const { items } = await accepted(app.api.myComplaints(operator));
+    const { items } = await accepted(app.api.list(operator));
     assert.equal(day.state, "IN_PROGRESS");
     assert.deepEqual(
       items.map(({ description }) => description),
