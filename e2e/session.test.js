@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { refused } from "../server/testing/client.js";
+import { accepted, refused } from "../server/testing/client.js";
 import { PASSWORD } from "../server/testing/people.js";
 import { describeInChromium } from "./support/suite.js";
 
@@ -104,6 +104,27 @@ describeInChromium("Sessions in Chromium", (app) => {
       await untilWiped({ page });
     }
     await refused(app.api.me({ token }), "SESSION_EXPIRED");
+  });
+
+  test("two tabs file one draft once, even if its answer is lost", async (t) => {
+    const { operator } = await app.addTeam();
+    const phone = await app.open(t);
+    await keepBox(phone).click();
+    await phone.signIn(operator);
+    await phone.openTab("New Complaint");
+    await phone.field("Type").selectOption("SALARY");
+    const second = await newTab(phone);
+    await second.getByRole("tab", { name: "New Complaint" }).click();
+    await phone.fill({ Description: "A day's pay is missing" });
+    await second.getByText("22/1000").waitFor();
+
+    await phone.dropAnswer("**/complaints");
+    await phone.page.route("**/submissions/*", (route) => route.abort());
+    await phone.tap("Submit");
+    await phone.see(/^Not known yet/);
+    await buttonIn(second, "Submit").click();
+    await phone.see("0/1000");
+    assert.equal((await accepted(app.api.list(operator))).items.length, 1);
   });
 
   test("a tab that was away during a sign-out is signed out on its return", async (t) => {

@@ -39,3 +39,10 @@ export const keyValue = {
   removeItem: async (key) => currentArea().removeItem(key),
   getAllKeys: async () => Object.keys(currentArea()),
 };
+
+/** Calls `listener` with each key that another tab changes. Returns a way to stop. */
+export function watchKeys(listener) {
+  const onChange = ({ storageArea, key }) => key && storageArea === currentArea() && listener(key);
+  window.addEventListener("storage", onChange);
+  return () => window.removeEventListener("storage", onChange);
+}

@@ -1,5 +1,5 @@
 // Records on the device. Storage may fail or hang at any time; the app goes on without it.
-import { keyValue } from "../device/keyValue";
+import { keyValue, watchKeys } from "../device/keyValue";
 import { withTimeout } from "../utils/withTimeout";
 import { accountId } from "./account";
 
@@ -45,5 +45,12 @@ export function createShelf(prefix, version) {
   const remove = (id) => attempt(keyValue.removeItem(prefix + id));
   const clear = async () => Promise.all((await ids()).map(remove));
 
-  return { read, readAll, write, remove, clear };
+  /** Calls `listener(id, value)` when another browser tab changes a value. Returns a way to stop. */
+  const watch = (listener) =>
+    watchKeys(async (key) => {
+      const id = key.slice(prefix.length);
+      if (key.startsWith(prefix)) listener(id, await read(id));
+    });
+
+  return { read, readAll, write, remove, clear, watch };
 }

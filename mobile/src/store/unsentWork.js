@@ -37,6 +37,16 @@ export async function loadUnsentWork() {
   }
 }
 
+/**
+ * Keeps in step with other browser tabs, so that two never send one draft under different keys.
+ * A receipt that this tab `isFollowing` is left for it to settle. Returns a way to stop.
+ */
+export const shareUnsentWork = (isFollowing) =>
+  shelf.watch((id, item) => {
+    const [, kind, name] = /^(\w+)\.(.*)$/.exec(id);
+    if (kind === "drafts" || !isFollowing(name)) show(kind, name, item?.value);
+  });
+
 export const deleteUnsentWork = shelf.clear;
 
 export function hasUnsentWork() {

@@ -5,6 +5,7 @@ import { onAccountReset } from "../account";
 import { isOnline, onBackInTouch } from "../connection";
 import { markStale } from "../reads";
 import { showToast } from "../toast";
+import { shareUnsentWork } from "../unsentWork";
 import {
   IDLE,
   isBusy,
@@ -35,6 +36,11 @@ const stopAll = () => [...timers.keys()].forEach(stopLooking);
 
 onAccountReset(stopAll);
 
+function forgetReceipt(id) {
+  stopLooking(id);
+  keepReceipt(id, null);
+}
+
 export function labelOf({ name, note }) {
   const { label } = declarations.get(name);
   return typeof label === "function" ? label(note) : label;
@@ -44,10 +50,9 @@ export function finishAsSaved(id, record, { foundLater, edited }) {
   const { name, note } = receipts()[id];
   const { onSaved, makesStale = [], success } = declarations.get(name);
   const how = { note, foundLater, edited };
-  stopLooking(id);
   // The draft goes before the key: an app ended in between must not offer it again as new.
   onSaved?.(record, how);
-  keepReceipt(id, null);
+  forgetReceipt(id);
   setOutcome(id, useShownCounts.getState()[id] ? { phase: PHASE.SAVED, record, ...how } : IDLE);
   markStale(...makesStale);
   showToast(success(record, how));
@@ -77,7 +82,7 @@ export async function settle(id) {
   if (isNotSaved && outcomeOf(id).phase === PHASE.UNKNOWN) {
     setOutcome(id, { ...outcomeOf(id), phase: PHASE.NOT_SENT });
   }
-  if (isNotSaved && askedAt - receipt.sentAt > FINAL_AFTER_MS) keepReceipt(id, null);
+  if (isNotSaved && askedAt - receipt.sentAt > FINAL_AFTER_MS) forgetReceipt(id);
   else keepLooking(id);
 }
 
@@ -91,5 +96,8 @@ export function resumeSubmissions() {
   settleAll();
 }
 
+const isFollowing = (id) => isBusy(outcomeOf(id)) || timers.has(id);
+
 /** Settles on reconnecting and on foreground. Returns a way to stop. */
-export const trackSubmissions = () => stopTogether(onBackInTouch(settleAll), stopAll);
+export const trackSubmissions = () =>
+  stopTogether(onBackInTouch(settleAll), shareUnsentWork(isFollowing), stopAll);
