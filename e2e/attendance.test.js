@@ -34,12 +34,18 @@ describeInChromium("Attendance in Chromium", (app) => {
     const { operator } = await app.addTeam();
     const date = await missCheckOut(app.db, operator);
     const phone = await app.signedIn(t, operator);
+    // An earlier draft gives way to the time of leaving, which then outlasts Cancel.
+    await phone.tap("Add the time you left");
+    await phone.fill({ Ended: "23:00" });
+    await phone.tap("Cancel");
     await phone.tap("Check in");
     const [answer] = await Promise.all([
       phone.page.waitForResponse("**/attendance/today"),
       phone.tap("Leaving now"),
     ]);
     await phone.choose("Forgot");
+    await phone.tap("Cancel");
+    await phone.tap("Add the time you left");
     const [request] = await Promise.all([
       phone.page.waitForRequest("**/corrections"),
       phone.tap("Send request"),

@@ -1,7 +1,7 @@
 import { CORRECTION_STATUS, ERROR, message } from "@oag/rules";
 
 import { getCorrections, postCorrection, postDecision } from "../api/calls/days";
-import { clearDraft } from "./drafts";
+import { clearDraft, readDraft } from "./drafts";
 import { defineRecords, defineResource, markStale, TOPIC } from "./reads";
 import { defineSubmission } from "./submissions";
 
@@ -36,36 +36,41 @@ const CHANGED = [TOPIC.CORRECTIONS, TOPIC.DAYS];
 const OVERTAKEN = [ERROR.CORRECTION_CONFLICT, ERROR.MONTH_LOCKED, ERROR.NOT_FOUND];
 
 // Each input is `{draft, body}`, where `draft` names what the person typed for it.
-const correctionWrite = {
-  note: ({ draft }) => ({ draft }),
-  makesStale: CHANGED,
-  onSaved(correction, { note }) {
-    clearDraft(note.draft);
-    if (correction) corrections.put(correction);
-  },
-  onRefused(error) {
-    if (error.correction) corrections.put(error.correction);
-    if (OVERTAKEN.includes(error.code)) markStale(...CHANGED);
-  },
-};
+const defineWrite = ({ isDraftDone, ...declaration }) =>
+  defineSubmission({
+    makesStale: CHANGED,
+    onSaved(correction, how) {
+      if (isDraftDone(how)) clearDraft(how.note.draft);
+      if (correction) corrections.put(correction);
+    },
+    onRefused(error) {
+      if (error.correction) corrections.put(error.correction);
+      if (OVERTAKEN.includes(error.code)) markStale(...CHANGED);
+    },
+    ...declaration,
+  });
 
-export const correcting = defineSubmission({
-  ...correctionWrite,
+const typedIn = (draft) => JSON.stringify(readDraft(draft));
+
+export const correcting = defineWrite({
   name: "correction",
   label: message("correct.label"),
+  note: ({ draft }) => ({ draft, typed: typedIn(draft) }),
   send: ({ body }, key) => postCorrection(body, key),
-  success(correction, { edited }) {
-    if (edited) return message("submission.earlierSaved");
+  // What was changed after a lost answer may never have been saved.
+  isDraftDone: ({ note, edited }) => !edited && note.typed === typedIn(note.draft),
+  success(correction, { note, edited }) {
+    if (edited || readDraft(note.draft)) return message("submission.earlierSaved");
     return message(correction && isPending(correction) ? "correct.sent" : "correct.saved");
   },
 });
 
-export const deciding = defineSubmission({
-  ...correctionWrite,
+export const deciding = defineWrite({
   name: "decision",
   label: message("request.decision"),
   note: ({ draft, body }) => ({ draft, status: body.status }),
   send: ({ id, body }, key) => postDecision(id, body, key),
+  isDraftDone: () => true,
   success: (_correction, { note, edited }) =>
     message(edited ? "submission.earlierSaved" : `request.done.${note.status}`),
 });

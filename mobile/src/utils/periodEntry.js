@@ -26,13 +26,20 @@ export const punchedPeriod = ({ checkIn, checkOut }) =>
   checkIn && { from: checkIn.localAt, to: checkOut?.localAt ?? null };
 
 /** What a day's form starts from: the times that count, else the punches, else the shift. */
-export function knownEntries(day, leavingAt) {
+export function knownEntries(day) {
   const shift = day.shift && shiftPeriod(day.date, day.shift);
   const known = day.periods.length > 0 ? day.periods : [punchedPeriod(day) ?? shift];
   if (!known[0]) return [emptyEntry(day.date)];
   return known.map(({ from, to }) =>
-    entryOf({ from, to: to ?? leavingAt ?? (shift && shift.to > from ? shift.to : null) }),
+    entryOf({ from, to: to ?? (shift && shift.to > from ? shift.to : null) }),
   );
+}
+
+/** The entries that have begun by `leavingAt`, with the last of them ending then. */
+export function endingAt(entries, leavingAt) {
+  const begun = inOrder(entries).filter((entry) => entry.from && periodOf(entry).from < leavingAt);
+  const last = begun.pop() ?? entries[0];
+  return last.from ? [...begun, entryOf({ ...periodOf(last), to: leavingAt })] : entries;
 }
 
 /** The date of a start: just after the `previous` entry, near the punch, in the shift, or the day's. */

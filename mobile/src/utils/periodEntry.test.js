@@ -1,6 +1,13 @@
 import { say, UTC_OFFSETS } from "@oag/rules";
 
-import { emptyEntry, entryProblems, knownEntries, periodsOf, withTime } from "./periodEntry";
+import {
+  emptyEntry,
+  endingAt,
+  entryProblems,
+  knownEntries,
+  periodsOf,
+  withTime,
+} from "./periodEntry";
 
 const at = (dayAndTime) => `2027-01-${dayAndTime.replace(" ", "T")}`;
 const period = (from, to) => ({ from: at(from), to: to && at(to) });
@@ -20,29 +27,34 @@ const entered = (day, ...spans) =>
   }, []);
 
 test.each([
-  ["nothing", {}, undefined, { from: null, to: null }],
-  ["the shift", { shift: "22:00-06:00" }, undefined, period("13 22:00", "14 06:00")],
-  ["a check-in alone", { punched: "13 08:05" }, undefined, period("13 08:05", null)],
+  ["nothing", {}, { from: null, to: null }],
+  ["the shift", { shift: "22:00-06:00" }, period("13 22:00", "14 06:00")],
+  ["a check-in alone", { punched: "13 08:05" }, period("13 08:05", null)],
   [
     "a check-in and the shift's end",
     { shift: "08:00-17:00", punched: "13 08:05" },
-    undefined,
     period("13 08:05", "13 17:00"),
   ],
   [
     "a check-in after the shift",
     { shift: "08:00-17:00", punched: "13 18:00" },
-    undefined,
     period("13 18:00", null),
   ],
+])("the form starts from %s", (_known, facts, expected) => {
+  expect(periodsOf(knownEntries(dayWith(facts)))).toEqual([expected]);
+});
+
+test.each([
+  [["08:05-17:00"], "14 03:20", [period("13 08:05", "14 03:20")]],
   [
-    "a check-in and the time of leaving",
-    { shift: "08:00-17:00", punched: "13 08:05" },
-    at("14 03:20"),
-    period("13 08:05", "14 03:20"),
+    ["08:05-12:00", "14:00-15:00"],
+    "13 19:00",
+    [period("13 08:05", "13 12:00"), period("13 14:00", "13 19:00")],
   ],
-])("the form starts from %s", (_known, facts, leavingAt, expected) => {
-  expect(periodsOf(knownEntries(dayWith(facts), leavingAt))).toEqual([expected]);
+  [["08:05-12:00", "22:00-23:00"], "13 19:00", [period("13 08:05", "13 19:00")]],
+])("%j with the time of leaving %s ends then", (spans, leavingAt, expected) => {
+  const entries = entered(dayWith({ punched: "13 08:05" }), ...spans);
+  expect(periodsOf(endingAt(entries, at(leavingAt)))).toEqual(expected);
 });
 
 test.each([

@@ -1,15 +1,15 @@
 import { CORRECTION_KIND, correctionProblems, previewDay } from "@oag/rules";
-import { useMemo } from "react";
+import { useEffectEvent, useLayoutEffect, useMemo } from "react";
 
 import { correcting } from "../../store/corrections";
 import { useSubmission } from "../../store/submissions";
-import { knownEntries, periodsOf } from "../../utils/periodEntry";
+import { endingAt, knownEntries, periodsOf } from "../../utils/periodEntry";
 import { useForm } from "../ui/useForm";
 
 const { WORKED, NOT_WORKED, LEAVE } = CORRECTION_KIND;
 
 const FIELDS = {
-  [WORKED]: (day, leavingAt) => ({ periods: knownEntries(day, leavingAt) }),
+  [WORKED]: (day) => ({ periods: knownEntries(day) }),
   [NOT_WORKED]: () => ({}),
   [LEAVE]: ({ date }) => ({ date, lastDate: date }),
 };
@@ -18,10 +18,7 @@ const FIELDS = {
 export function useCorrectionForm({ day, kind, userId, leavingAt }) {
   const draft = `correction ${day.user.id} ${day.date} ${kind}`;
   const submission = useSubmission(correcting, draft);
-  const initial = useMemo(
-    () => ({ ...FIELDS[kind](day, leavingAt), reason: "" }),
-    [day, kind, leavingAt],
-  );
+  const initial = useMemo(() => ({ ...FIELDS[kind](day), reason: "" }), [day, kind]);
 
   const bodyOf = ({ periods, ...values }) => ({
     ...{ userId, kind, date: day.date, ...values },
@@ -37,6 +34,12 @@ export function useCorrectionForm({ day, kind, userId, leavingAt }) {
     draft,
     inputOf: (values) => ({ draft, body: bodyOf(values) }),
   });
+
+  // Written into the draft, so that it replaces an earlier end and outlasts a request that fails.
+  const endAt = useEffectEvent((at) => form.change({ periods: endingAt(form.values.periods, at) }));
+  useLayoutEffect(() => {
+    if (leavingAt) endAt(leavingAt);
+  }, [leavingAt]);
 
   const { reason: _reason, ...others } = check(form.values) ?? {};
   const isSound = Object.keys(others).length === 0;
