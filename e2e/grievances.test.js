@@ -135,6 +135,20 @@ describeInChromium("Grievances in Chromium", (app) => {
     assert.doesNotMatch(await allThatIsStored(supervisor), /Backdated/);
   });
 
+  test("at 360x640 a complaint with a day and a reply opens on the reply and the statuses", async (t) => {
+    const { operator, supervisor } = await app.addTeam({ shift: SHIFT });
+    const aboutDate = shiftDay(TODAY, -2);
+    await recordDay(app.db, operator, aboutDate, SHIFT);
+    const complaint = await accepted(app.api.file(operator, { aboutDate }));
+    await accepted(app.api.reply(operator, complaint, "The line leader asked me to stay"));
+    const phone = await app.signedIn(t, supervisor, SMALL_PHONE);
+    await phone.cards.click();
+    await phone.see("Newest message");
+    await phone.seeNo("Unread");
+    assert.ok(await phone.isInSight(phone.radio("Resolved")));
+    assert.ok(await phone.isInSight(phone.text("The line leader asked me to stay")));
+  });
+
   test("at 360x640 the first card stays in sight under every notice and the search", async (t) => {
     const { operator, supervisor } = await app.addTeam();
     await backdateComplaints(app.db, operator, [9 * DAY_MS, 90 * DAY_MS]);

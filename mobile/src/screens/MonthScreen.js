@@ -43,6 +43,7 @@ export default function MonthScreen({ navigation, route: { params = {} } }) {
   const header = month && (
     <>
       <PeriodStepper
+        large
         title={formatMonth(month)}
         previousLabel={t("month.previous")}
         nextLabel={t("month.next")}

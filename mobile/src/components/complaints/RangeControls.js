@@ -8,9 +8,11 @@ import { t } from "../../utils/text";
 import Field from "../ui/Field";
 import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
+import { useShareOfRow } from "../ui/useShareOfRow";
 
 export default function RangeControls({ list, range, today }) {
   const { navigate } = useNavigation();
+  const share = useShareOfRow(110);
   const [refusal, setRefusal] = useState(null);
   if (refusal && (refusal.from !== range.from || refusal.to !== range.to)) setRefusal(null);
 
@@ -23,7 +25,7 @@ export default function RangeControls({ list, range, today }) {
     <>
       <View style={styles.row}>
         {["from", "to"].map((end) => (
-          <Field key={end} label={t(`filter.${end}`)} style={styles.end}>
+          <Field key={end} label={t(`filter.${end}`)} style={share}>
             <DayPicker
               label={t(`filter.${end}`)}
               day={range[end]}
@@ -46,7 +48,6 @@ export default function RangeControls({ list, range, today }) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "flex-end", flexDirection: "row", gap: 6 },
-  end: { flex: 1 },
+  row: { alignItems: "flex-end", flexDirection: "row", flexWrap: "wrap", gap: 6 },
   month: { paddingBottom: 2 },
 });

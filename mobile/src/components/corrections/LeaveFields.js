@@ -5,11 +5,13 @@ import { textStyles } from "../../constants/textStyles";
 import DayPicker from "../../device/DayPicker";
 import { t } from "../../utils/text";
 import Field from "../ui/Field";
+import { useShareOfRow } from "../ui/useShareOfRow";
 
 export default function LeaveFields({ form }) {
   const { date, lastDate } = form.values;
+  const share = useShareOfRow(110);
   const dayField = (name, label, picker) => (
-    <Field label={t(label)} error={form.field(name).error} style={styles.day}>
+    <Field label={t(label)} error={form.field(name).error} style={share}>
       <DayPicker label={t(label)} day={form.values[name]} {...picker} />
     </Field>
   );
@@ -36,6 +38,5 @@ export default function LeaveFields({ form }) {
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: "row", gap: space.sm },
-  day: { flex: 1 },
+  days: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
 });

@@ -9,6 +9,7 @@ import { t } from "../../utils/text";
 import Button from "../ui/Button";
 import Checkbox from "../ui/Checkbox";
 import Field from "../ui/Field";
+import { useShareOfRow } from "../ui/useShareOfRow";
 
 const LABELS = [
   { from: "correct.started", to: "correct.ended" },
@@ -17,6 +18,7 @@ const LABELS = [
 
 /** The times of one or two periods. `error` is the form's, and is placed beside a time. */
 export default function PeriodFields({ day, value: entries, error, onChangeText: onChange }) {
+  const share = useShareOfRow(110);
   const problems = entryProblems(entries, day);
   const isPlaced = problems.some(({ from, to }) => from || to);
   const canAdd = entries.length < PERIODS_MAX;
@@ -34,7 +36,7 @@ export default function PeriodFields({ day, value: entries, error, onChangeText:
       label={t(LABELS[index][end])}
       hint={entry[end] && formatShortDay(date)}
       error={errorAt(index, end)}
-      style={styles.time}
+      style={share}
     >
       <TimePicker
         label={t(LABELS[index][end])}
@@ -74,6 +76,5 @@ export default function PeriodFields({ day, value: entries, error, onChangeText:
 
 const styles = StyleSheet.create({
   periods: { gap: space.xs },
-  times: { flexDirection: "row", gap: space.sm },
-  time: { flex: 1 },
+  times: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
 });

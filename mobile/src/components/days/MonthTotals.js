@@ -1,4 +1,4 @@
-import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
 import { DAY_NOTE_LOOK, MARK_LOOK } from "../../constants/dayLooks";
 import { space } from "../../constants/metrics";
@@ -8,6 +8,7 @@ import { textStyles } from "../../constants/textStyles";
 import { formatMinutes } from "../../utils/format";
 import { t } from "../../utils/text";
 import Icon from "../ui/Icon";
+import { useShareOfRow } from "../ui/useShareOfRow";
 
 const COUNTS = [
   { total: "absent", label: "mark.ABSENT", ...MARK_LOOK.ABSENT, evenAtZero: true },
@@ -22,8 +23,8 @@ const COUNTS = [
 export default function MonthTotals({ month: { days, totals } }) {
   // Without a shift, overtime is unknown rather than none.
   const knowsOvertime = totals.overtimeMinutes > 0 || days.some(({ shift }) => shift);
-  // Side by side, until larger text needs the whole width.
-  const { fontScale } = useWindowDimensions();
+  const timesShare = useShareOfRow(128);
+  const countsShare = useShareOfRow(150);
   const figure = (label, value, style) => (
     <View accessible testID={label}>
       <Text style={[textStyles.cardTitle, styles.onNavy, style]}>{value}</Text>
@@ -33,12 +34,12 @@ export default function MonthTotals({ month: { days, totals } }) {
 
   return (
     <View style={styles.cards}>
-      <View style={[surfaces.card, surfaces.navy, styles.card, { flexBasis: 128 * fontScale }]}>
+      <View style={[surfaces.card, surfaces.navy, styles.card, timesShare]}>
         {figure("month.daysPresent", totals.present, styles.headline)}
         {figure("month.worked", formatMinutes(totals.minutesWorked))}
         {knowsOvertime && figure("month.overtime", formatMinutes(totals.overtimeMinutes))}
       </View>
-      <View style={[surfaces.card, styles.card, { flexBasis: 150 * fontScale }]}>
+      <View style={[surfaces.card, styles.card, countsShare]}>
         {COUNTS.filter(({ total, evenAtZero }) => evenAtZero || totals[total] > 0).map(
           ({ total, label, tone, icon }) => (
             <View key={total} accessible testID={label} style={styles.count}>
@@ -58,10 +59,8 @@ export default function MonthTotals({ month: { days, totals } }) {
 const styles = StyleSheet.create({
   cards: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   card: {
-    flexGrow: 1,
     gap: space.sm,
     justifyContent: "center",
-    maxWidth: "100%",
     padding: space.md,
   },
   headline: { fontSize: 32, fontWeight: "800" },

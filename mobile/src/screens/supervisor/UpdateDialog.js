@@ -8,6 +8,7 @@ import NewestMessage from "../../components/complaints/NewestMessage";
 import ReplyButton from "../../components/complaints/ReplyButton";
 import Timeline from "../../components/complaints/Timeline";
 import UnsentWords from "../../components/complaints/UnsentWords";
+import { useOpeningScroll } from "../../components/complaints/useOpeningScroll";
 import { useStatusUpdate } from "../../components/complaints/useStatusUpdate";
 import ChoiceChips from "../../components/ui/ChoiceChips";
 import Field from "../../components/ui/Field";
@@ -18,7 +19,7 @@ import { COMPLAINT_STATUS_LOOK } from "../../constants/complaintLooks";
 import { space } from "../../constants/metrics";
 import { textStyles } from "../../constants/textStyles";
 import { newsText, operatorText, statusLabel } from "../../utils/complaintText";
-import { hasWholeTimeline } from "../../utils/complaintTimeline";
+import { hasWholeTimeline, newestMessageOf } from "../../utils/complaintTimeline";
 import { t } from "../../utils/text";
 
 const optionOf = (status) => ({
@@ -40,18 +41,27 @@ export default function UpdateDialog({ route }) {
     </Text>
   );
 
+  // On a small phone, a conversation would push the statuses out of sight.
+  const isUntouched = !status && !update.remark;
+  const { scroller, part } = useOpeningScroll(
+    isUntouched && complaint && newestMessageOf(complaint),
+  );
+
   const decision = (
     <>
-      <ReplyButton id={id} disabled={busy} />
-      <Field label={t("update.newStatus")} hint={isResolved(status) ? t("update.final") : null}>
-        <ChoiceChips
-          label={t("update.newStatus")}
-          options={choices.map(optionOf)}
-          value={status}
-          disabled={busy}
-          onChoose={(chosen) => update.change({ status: chosen })}
-        />
-      </Field>
+      <View style={styles.choice} {...part}>
+        <NewestMessage {...reading} />
+        <ReplyButton id={id} disabled={busy} />
+        <Field label={t("update.newStatus")} hint={isResolved(status) ? t("update.final") : null}>
+          <ChoiceChips
+            label={t("update.newStatus")}
+            options={choices.map(optionOf)}
+            value={status}
+            disabled={busy}
+            onChoose={(chosen) => update.change({ status: chosen })}
+          />
+        </Field>
+      </View>
       <TextField
         label={t("update.remark")}
         icon="chatbox-outline"
@@ -76,6 +86,7 @@ export default function UpdateDialog({ route }) {
       title={t("update.title")}
       tall
       submission={submission}
+      scroller={scroller}
       action={{ label: t("common.save"), disabled: !update.canSave, onPress: update.save }}
       notes={
         <>
@@ -102,8 +113,14 @@ export default function UpdateDialog({ route }) {
             />
           </View>
           <DisputedDay {...reading} />
-          <NewestMessage {...reading} />
-          {choices.length > 0 ? decision : <UnsentWords id={id} />}
+          {choices.length > 0 ? (
+            decision
+          ) : (
+            <>
+              <NewestMessage {...reading} />
+              <UnsentWords id={id} />
+            </>
+          )}
           {hasWholeTimeline(complaint) && <Timeline {...reading} />}
         </>
       ) : (
@@ -115,4 +132,5 @@ export default function UpdateDialog({ route }) {
 
 const styles = StyleSheet.create({
   summary: { gap: space.sm },
+  choice: { gap: space.gutter },
 });
