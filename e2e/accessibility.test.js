@@ -9,7 +9,7 @@ import { tour, TOURS } from "./support/tour.js";
 async function findFaults() {
   const { violations } = await window.axe.run();
   const serious = violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .filter(({ id, impact }) => ["serious", "critical"].includes(impact) || id === "region")
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
   const controls = document.querySelectorAll(
     ":is([role=button], [role=radio], [role=checkbox], [role=switch], [role=tab], input, select, textarea):not([inert] *)",

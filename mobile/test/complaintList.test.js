@@ -312,6 +312,17 @@ describe("Offline", () => {
     expect(loaded()).toEqual(["This one stays"]);
   });
 
+  test("a complaint that has only left one filter is still under the others", async () => {
+    const complaint = addComplaint(operator);
+    await launchAs(supervisor);
+    await choose("All");
+    resolve(complaint);
+    await choose("Unresolved");
+    await setConnected(false);
+    await choose("All");
+    expect(cards()[0]).toHaveTextContent(/Resolved/);
+  });
+
   test("a status seen under one filter is not undone by another's cache", async () => {
     const complaint = addComplaint(operator);
     await launchAs(supervisor);

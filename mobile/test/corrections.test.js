@@ -18,10 +18,13 @@ import {
   seeNo,
   setConnected,
   tap,
+  wait,
 } from "./support/liveApp";
 
 // It is about noon at every site.
-const server = withPlant(Object.fromEntries([..."ABCDEFG"].map((site) => [site, ["08:00-17:00"]])));
+const server = withPlant(
+  Object.fromEntries([..."ABCDEFGHI"].map((site) => [site, ["08:00-17:00"]])),
+);
 
 const worked = (date, from, to) => ({
   date,
@@ -114,6 +117,37 @@ describe("An operator's request", () => {
     await tap("Back");
     expect(part("correction-card")).toHaveTextContent(/Declined.*Supervisor 01: Stocktake/);
   });
+});
+
+test("a decision reaches the day that its operator has open, within a minute", async () => {
+  const operator = await server.elsewhere("H1");
+  await launchAs(server.person("H1"));
+  await openDay(operator.yesterday);
+  await tap("Ask for a correction");
+  await choose("Forgot");
+  await tap("Send request");
+  const [request] = await operator.corrections();
+  await (await server.elsewhere("HS")).decide(request, { status: "APPROVED" });
+  await wait(60_000);
+  expect(part("day-count")).toHaveTextContent(/9 h 0 min.*Corrected/);
+});
+
+test("a request changed after its answer was lost is not called sent, and keeps its words", async () => {
+  const operator = await server.elsewhere("I1");
+  await launchAs(server.person("I1"));
+  await openDay(operator.yesterday);
+  await tap("Ask for a correction");
+  await choose("Forgot");
+  [/^post \/corrections/, /^get \/submissions/].forEach(loseAnswerTo);
+  await tap("Send request");
+  fill({ Reason: "The gate book has my times" });
+  await wait(2000);
+  see(/^An earlier try got through/);
+
+  await press(part("correction-card"));
+  await tap("Withdraw");
+  await tap("Ask for a correction");
+  expect(field("Reason")).toHaveDisplayValue("The gate book has my times");
 });
 
 describe("A supervisor", () => {

@@ -15,6 +15,7 @@ import {
   fill,
   launch,
   launchAs,
+  MINUTE,
   openTab,
   pickDay,
   press,
@@ -99,6 +100,18 @@ describe("The conversation", () => {
     expect(backend.complaints[0].notes).toHaveLength(1);
   });
 
+  test("a reply that was left sending is followed on the complaint's page", async () => {
+    addComplaint(operator);
+    await launchAs(operator);
+    await openOwnComplaint();
+    standIn.upset("postNote", { timeOut: true });
+    await reply("Monday");
+    await wait(4000);
+    await tap("Close");
+    await wait(11_000);
+    ["History", /^Not sent/].forEach(see);
+  });
+
   test("a reply outlasts the complaint being resolved, and goes into the next one", async () => {
     const complaint = addComplaint(operator);
     await launchAs(operator);
@@ -118,6 +131,23 @@ describe("The conversation", () => {
 });
 
 describe("News", () => {
+  test("reaches an open list, and an open complaint, within a minute", async () => {
+    await launchAs(supervisor);
+    const { id } = addComplaint(operator);
+    await wait(MINUTE);
+    await press(cards()[0]);
+    backend.addNote(operator, id, { text: "It was Monday" });
+    await wait(MINUTE);
+    see("It was Monday");
+  });
+
+  test("costs one small read a minute while there is none", async () => {
+    await launchAs(supervisor);
+    standIn.sent = [];
+    await wait(2 * MINUTE);
+    expect(standIn.sent.map(({ call }) => call)).toEqual(["getInbox", "getInbox"]);
+  });
+
   test("is counted on the tab and marked on the card until it is read", async () => {
     backend.addNote(supervisor, addComplaint(operator).id, { text: "Which date?" });
     await launchAs(operator);

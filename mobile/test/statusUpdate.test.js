@@ -210,6 +210,17 @@ describe("The Update dialog", () => {
     expect(field("Remark")).toHaveDisplayValue("");
   });
 
+  test("a late success does not close what was opened above its dialog", async () => {
+    await prepare("In Progress");
+    await saveUnanswered();
+    await tap("Reply");
+    fill({ "Your reply": "Which date?" });
+    await wait(2000);
+    await tap("Send");
+    see("Reply sent");
+    seeNo("Update complaint");
+  });
+
   test("a retry with other words is told that the first was saved, and keeps them", async () => {
     await prepare("Resolved");
     await saveUnanswered();

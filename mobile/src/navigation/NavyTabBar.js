@@ -1,27 +1,32 @@
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { corners } from "../constants/metrics";
 import { palette } from "../constants/palette";
-import { useInbox } from "../store/inbox";
+import { useInbox, watchInbox } from "../store/inbox";
 import NavyTab from "./NavyTab";
 
 export default function NavyTabBar({ state, descriptors, navigation, insets }) {
   const inbox = useInbox();
+  // The bar stays mounted beneath every page and dialog.
+  useEffect(() => watchInbox(), []);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
-        const { label, icon, count } = descriptors[key].options;
-        return (
-          <NavyTab
-            key={key}
-            label={label}
-            icon={icon}
-            count={count?.(inbox)}
-            active={index === state.index}
-            onPress={() => navigation.navigate(name)}
-          />
-        );
-      })}
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const { label, icon, count } = descriptors[key].options;
+          return (
+            <NavyTab
+              key={key}
+              label={label}
+              icon={icon}
+              count={count?.(inbox)}
+              active={index === state.index}
+              onPress={() => navigation.navigate(name)}
+            />
+          );
+        })}
+      </View>
     </View>
   );
 }
@@ -31,6 +36,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.deepNavy,
     borderTopLeftRadius: corners.tabBar,
     borderTopRightRadius: corners.tabBar,
-    flexDirection: "row",
   },
+  tabs: { flexDirection: "row" },
 });

@@ -1,7 +1,7 @@
 import { dayOf, ignoresDates, matchesFilter, referenceIn } from "@oag/rules";
 
 import { getComplaints } from "../api/calls/complaints";
-import { complaints } from "./complaints";
+import { complaintDetail, complaints } from "./complaints";
 import { rangeOn } from "./filters";
 import { defineResource, TOPIC, useResource } from "./reads";
 
@@ -69,6 +69,12 @@ function belongs(complaint, params, wasListed) {
   return ignoresDates(params.status) || isInRange(complaint, params);
 }
 
+const MOST_LOOKED_UP = 10;
+
+/** A complaint that has left one filter may belong in another. Only the server knows. */
+const lookUp = (ids) =>
+  ids.slice(0, MOST_LOOKED_UP).forEach((id) => complaintDetail.refresh({ id }));
+
 export const complaintList = defineResource({
   name: "complaintList",
   fetch: fetchList,
@@ -78,4 +84,5 @@ export const complaintList = defineResource({
   records: complaints,
   belongs,
   startsFromKnown: true,
+  onMissing: lookUp,
 });

@@ -1,6 +1,5 @@
 import { useSession } from "../../store/session";
 import { labelOf } from "../../utils/text";
-import LeftSubmissions from "../submissions/LeftSubmissions";
 import Page from "../ui/Page";
 import AccountMenu from "./AccountMenu";
 
@@ -9,7 +8,6 @@ export default function HomePage({ children, ...page }) {
   const role = useSession((state) => state.user?.role);
   return (
     <Page aboveTabs tag={labelOf("role", role)} menu={<AccountMenu />} {...page}>
-      <LeftSubmissions />
       {children}
     </Page>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { space } from "../../constants/metrics";
@@ -12,7 +13,8 @@ const FAILED = [PHASE.NOT_SENT, PHASE.REFUSED];
 /** Follows the submissions whose own screen was left before they were saved. */
 export default function LeftSubmissions() {
   const submissions = useLeftSubmissions();
-  if (submissions.length === 0) return null;
+  // Every page has this, and a screen reader would hear each one.
+  if (!useIsFocused() || submissions.length === 0) return null;
   return (
     <ScrollView style={styles.frame} contentContainerStyle={styles.list}>
       {submissions.map(({ id, label, phase, error, dismiss }) => {

@@ -5,8 +5,12 @@ import { space } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import { textStyles } from "../../constants/textStyles";
 import { t } from "../../utils/text";
+import LeftSubmissions from "../submissions/LeftSubmissions";
 import IconButton from "./IconButton";
 import KeyboardSafeView from "./KeyboardSafeView";
+
+// The header never scrolls away, and shares its row with up to three buttons.
+const HEADER_SCALE = 1.4;
 
 /**
  * A screen with its header, where `action` is an IconButton's props. `onRefresh` gives a browser,
@@ -20,11 +24,16 @@ export default function Page({ tag, title, onBack, onRefresh, action, menu, abov
         {onBack && <IconButton label={t("common.back")} icon="arrow-back" onPress={onBack} />}
         <View style={styles.titles}>
           {tag && (
-            <Text numberOfLines={1} style={styles.tag}>
+            <Text numberOfLines={1} maxFontSizeMultiplier={HEADER_SCALE} style={styles.tag}>
               {tag}
             </Text>
           )}
-          <Text role="heading" aria-level={1} style={[textStyles.title, styles.title]}>
+          <Text
+            role="heading"
+            aria-level={1}
+            maxFontSizeMultiplier={HEADER_SCALE}
+            style={[textStyles.title, styles.title]}
+          >
             {title}
           </Text>
         </View>
@@ -35,6 +44,7 @@ export default function Page({ tag, title, onBack, onRefresh, action, menu, abov
         {menu}
       </View>
       <View role="main" style={[styles.body, !aboveTabs && { paddingBottom: insets.bottom }]}>
+        <LeftSubmissions />
         {children}
       </View>
     </KeyboardSafeView>

@@ -9,6 +9,8 @@ import { bounded, nextStamp, useReads } from "./state";
 
 export const TOPIC = { DAYS: "days", CORRECTIONS: "corrections", COMPLAINTS: "complaints" };
 
+const RETRY_MS = 60_000;
+
 const { getState, setState } = useReads;
 
 // What is on screen, by key: `{count, staleOn, refresh, stop}`.
@@ -44,14 +46,16 @@ async function runRequest(key, kind, load, keep) {
 /**
  * Declares something that is read from the server.
  * - `fetch(params, page)` reads it, and `key(params)` tells one answer from another.
- * - `staleOn` lists its topics; `refreshEveryMs` also refreshes it while it is on screen.
+ * - `staleOn` lists its topics; `refreshEveryMs` also refreshes it while it is on screen, and
+ *   calls `onNews` if that finds a change.
  * - `offline` is true, false, "pinned" to outlast other answers, or a function of `params`.
  * - `records` keeps the answer, the record `params.id`, with its other copies. With `paging` it
  *   keeps the items, and `belongs(record, params, wasListed)` places those heard of elsewhere.
  *   With `startsFromKnown`, those make up the list until it has an answer of its own.
+ *   `onMissing(ids)` hears of the records that were dropped because an answer lacks them.
  */
 export function defineResource(declaration) {
-  const { name, fetch, paging, refreshEveryMs } = declaration;
+  const { name, fetch, paging, refreshEveryMs, onNews, onMissing } = declaration;
   const { key: keyOf = JSON.stringify, staleOn = [], offline = true } = declaration;
   const shape = shapeOf(declaration);
   const keyFor = (params) => `${name} ${keyOf(params) ?? ""}`;
@@ -67,9 +71,10 @@ export function defineResource(declaration) {
       fetchedAt: Date.now(),
       offline: typeof offline === "function" ? offline(params) : offline,
     };
-    const records = shape.withoutMissing?.(answer, params, learnt) ?? learnt;
+    const { records = learnt, missing = [] } = shape.withoutMissing?.(answer, params, learnt) ?? {};
     const answers = { ...state.answers, [key]: answer };
     setState(bounded({ ...state, answers, records }, (each) => watched.has(each)));
+    if (missing.length > 0) onMissing?.(missing);
   }
 
   function refresh(params) {
@@ -94,7 +99,17 @@ export function defineResource(declaration) {
 
   function startWatching(params) {
     const update = () => isOnline() && refresh(params);
-    const timer = refreshEveryMs && setInterval(() => isInBackground() || update(), refreshEveryMs);
+
+    // A weak signal comes back with no event to say so, so a failed read is tried again too.
+    async function poll() {
+      const isDue = refreshEveryMs || getState().requests[keyFor(params)]?.error;
+      if (!isDue || isInBackground()) return;
+      const before = getState().answers[keyFor(params)]?.data;
+      const data = await update();
+      if (onNews && data && JSON.stringify(data) !== JSON.stringify(before)) onNews();
+    }
+
+    const timer = setInterval(poll, refreshEveryMs ?? RETRY_MS);
     const stop = stopTogether(onBackInTouch(update), () => clearInterval(timer));
     return { count: 0, staleOn, refresh: update, stop };
   }

@@ -202,6 +202,15 @@ describe("The offline copy", () => {
   });
 });
 
+test("a read that failed is tried again each minute, until it is answered", async () => {
+  fetch.mockRejectedValueOnce(new ApiError({ code: "NO_CONNECTION" })).mockResolvedValue(note(1));
+  const stopWatching = detail.watch({ id: 1 });
+  await pass(180_000);
+  expect(detail.get({ id: 1 })).toEqual(note(1));
+  expect(fetch).toHaveBeenCalledTimes(2);
+  stopWatching();
+});
+
 test("what is on screen is refreshed once for all who show it, and only while they do", async () => {
   fetch.mockResolvedValue("answer");
   const stops = [plain.watch(), plain.watch()];

@@ -67,10 +67,11 @@ function recordList({ records: kind, belongs = asListed, startsFromKnown = false
     // What was known before the request, and is missing now, has changed or is no longer the
     // caller's. No other list may go on showing it.
     withoutMissing(answer, params, records) {
-      if (!answer.data) return records;
-      const missing = unlisted(answer, params, records, (learnt) => learnt < answer.stamp);
-      const gone = missing.map((key) => [records[key].record.id, null]);
-      return kind.including(records, gone, answer.stamp);
+      if (!answer.data) return null;
+      const keys = unlisted(answer, params, records, (learnt) => learnt < answer.stamp);
+      const missing = keys.map((key) => records[key].record.id);
+      const gone = missing.map((id) => [id, null]);
+      return { records: kind.including(records, gone, answer.stamp), missing };
     },
 
     // The server's word stands, except for records that the app has heard of since.
