@@ -11,13 +11,15 @@ const RANDOM_BELOW = {
 
 /** Turns each complaint's Idempotency-Key into a receipt, so that a retry still files nothing. */
 async function moveKeys(tx) {
-  for (let after = ""; ;) {
+  // In the order of the receipts' own key, so that each page of theirs is written once.
+  for (let after = ["", ""]; ;) {
     const rows = await tx
       .selectFrom("complaints")
       .select(["id", "operatorId", "idempotencyKey", "type", "description"])
-      .where("id", ">", after)
+      .where((eb) => eb(eb.refTuple("idempotencyKey", "operatorId"), ">", eb.tuple(...after)))
       .where("idempotencyKey", "is not", null)
-      .orderBy("id")
+      .orderBy("idempotencyKey")
+      .orderBy("operatorId")
       .limit(BATCH_SIZE)
       .execute();
     if (rows.length === 0) return;
@@ -29,7 +31,7 @@ async function moveKeys(tx) {
       fingerprint: hash("sha256", JSON.stringify([type, description, false, null]), "base64url"),
     }));
     await tx.insertInto("receipts").values(receipts).execute();
-    after = rows.at(-1).id;
+    after = [rows.at(-1).idempotencyKey, rows.at(-1).operatorId];
   }
 }
 
@@ -43,13 +45,16 @@ async function fillNewColumns(tx, dialect) {
   while (first < count) first *= 10;
   const stretch = Math.floor((9 * first) / Math.max(count, 1));
   await runAll(tx, [
-    `UPDATE complaints SET
+    // Sorted again, since updating in the shuffled order would rewrite each page many times.
+    `WITH shuffled AS MATERIALIZED (
+      SELECT id, row_number() OVER (ORDER BY random()) AS place FROM complaints ORDER BY id
+    )
+    UPDATE complaints SET
       reference = ${first} + (place - 1) * ${stretch} + ${RANDOM_BELOW[dialect](stretch)},
       "dueAt" = "createdAt" + ${WEEK_MS},
       "timeZone" = (SELECT sites."timeZone" FROM users JOIN sites ON sites.id = users."siteId"
         WHERE users.id = "operatorId")
-    FROM (SELECT id, row_number() OVER (ORDER BY random()) AS place FROM complaints) AS shuffled
-    WHERE shuffled.id = complaints.id`,
+    FROM shuffled WHERE shuffled.id = complaints.id`,
   ]);
 }
 
