@@ -1,4 +1,5 @@
 import { hash } from "node:crypto";
+import { sql } from "kysely";
 import { runAll } from "../runAll.js";
 
 const WEEK_MS = 7 * 24 * 60 * 60_000;
@@ -120,6 +121,23 @@ const NEW_INDEXES_AND_TABLES = [
   )`,
 ];
 
+/** PostgreSQL enters an updated row in every index anew, which is far slower than rebuilding them. */
+async function withoutIndexes(tx, dialect, work) {
+  if (dialect !== "postgres") return work();
+  const { rows } = await sql`SELECT indexrelid::regclass::text AS name,
+      pg_get_indexdef(indexrelid) AS definition
+    FROM pg_index WHERE indrelid = 'complaints'::regclass AND NOT indisprimary`.execute(tx);
+  await runAll(
+    tx,
+    rows.map(({ name }) => `DROP INDEX ${name}`),
+  );
+  await work();
+  return runAll(
+    tx,
+    rows.map(({ definition }) => definition),
+  );
+}
+
 export async function upgradeComplaints(tx, dialect) {
   await moveKeys(tx);
   await runAll(tx, [
@@ -127,6 +145,6 @@ export async function upgradeComplaints(tx, dialect) {
     `ALTER TABLE complaints DROP COLUMN "idempotencyKey"`,
     ...NEW_COLUMNS.map((column) => `ALTER TABLE complaints ADD COLUMN ${column}`),
   ]);
-  await fillNewColumns(tx, dialect);
+  await withoutIndexes(tx, dialect, () => fillNewColumns(tx, dialect));
   await runAll(tx, NEW_INDEXES_AND_TABLES);
 }
