@@ -59,7 +59,7 @@ export const sentences = {
   "newPassword.tooLong": "नया पासवर्ड ज़्यादा से ज़्यादा {max} अक्षर का हो सकता है",
   "newPassword.tooSimple": "नए पासवर्ड में कम से कम एक अक्षर और एक अंक होना चाहिए",
   "newPassword.unchanged": "नया पासवर्ड अभी के पासवर्ड से अलग होना चाहिए",
-  "newPassword.rule": "{min} से {max} अक्षर, जिनमें एक अक्षर और एक अंक ज़रूर हो",
+  "newPassword.rule": "लंबाई {min} से {max}; एक अक्षर और एक अंक ज़रूर हो",
 
   // en/attendance.js
   "dayState.NOT_STARTED": "शुरू नहीं हुआ",
@@ -304,8 +304,8 @@ export const sentences = {
   "today.checkIn": "चेक-इन",
   "today.checkOut": "चेक-आउट",
   "today.shift": "शिफ़्ट {times}",
-  "today.closesAt": "{time} पर बंद होगी",
-  "today.closesOn": "{when} पर बंद होगी",
+  "today.closesAt": "हाज़िरी {time} पर बंद होगी",
+  "today.closesOn": "हाज़िरी {when} पर बंद होगी",
   "today.worked": "काम का समय: {duration}",
   "today.needsConnection": "इंटरनेट के बिना कुछ दर्ज नहीं हो सकता।",
 
@@ -517,8 +517,8 @@ export const sentences = {
   "filing.atLeast": "कम से कम {min} अक्षर",
   "filing.aboutDay": "किस दिन की बात है (ज़रूरी नहीं)",
   "filing.removeDay": "तारीख हटाएँ",
-  "filing.toSupervisor": "यह आपके सुपरवाइज़र, {name} को दिखेगी।",
-  "filing.toOfficer": "यह शिकायत अधिकारी, {name} को दिखेगी। आपके सुपरवाइज़र को नहीं दिखेगी।",
+  "filing.toSupervisor": "यह आपके सुपरवाइज़र {name} को दिखेगी।",
+  "filing.toOfficer": "यह {name} (शिकायत अधिकारी) को दिखेगी। आपके सुपरवाइज़र को नहीं दिखेगी।",
   "filing.useOfficer": "सीधे शिकायत अधिकारी को भेजें",
   "filing.followUp": "मैं शिकायत {reference} के जवाब से संतुष्ट नहीं हूँ।",
   "filing.keepDraft": "इसे ही रखें",
