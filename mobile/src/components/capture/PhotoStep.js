@@ -1,9 +1,9 @@
-import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
 import { corners } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import { surfaces } from "../../constants/surfaces";
+import Picture from "../../device/Picture";
 import Viewfinder from "../../device/Viewfinder";
 import { t } from "../../utils/text";
 import Button from "../ui/Button";
@@ -39,11 +39,9 @@ export default function PhotoStep({ step, viewfinder, locked, onShoot }) {
       {failure && <Notice look={photo ? "warning" : "error"} text={t(PHOTO_ADVICE[failure])} />}
       <View style={surfaces.buttonRow}>
         {photo && (
-          <Image
-            accessible
-            accessibilityLabel={t("capture.yourPhoto")}
-            cachePolicy="none"
-            source={{ uri: `data:image/jpeg;base64,${photo.base64}` }}
+          <Picture
+            uri={`data:image/jpeg;base64,${photo.base64}`}
+            label={t("capture.yourPhoto")}
             style={styles.thumbnail}
           />
         )}

@@ -1,9 +1,9 @@
-import { Image } from "expo-image";
 import { ActivityIndicator, StyleSheet, Text, View } from "react-native";
 
 import { corners, space } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import { textStyles } from "../../constants/textStyles";
+import Picture from "../../device/Picture";
 import { usePhoto } from "../../store/photos";
 import { t } from "../../utils/text";
 import Icon from "../ui/Icon";
@@ -28,13 +28,11 @@ export default function PunchPhoto({ photoRef, label, enlarged, onToggle }) {
     >
       <View style={styles.frame}>
         {uri && (
-          <Image
+          <Picture
             testID="punch-photo"
-            source={uri}
-            accessibilityLabel=""
-            cachePolicy="none"
-            contentFit={enlarged ? "contain" : "cover"}
-            style={StyleSheet.absoluteFill}
+            uri={uri}
+            fit={enlarged ? "contain" : "cover"}
+            style={styles.photo}
           />
         )}
         {removed && absence("image-outline", "punchPhoto.removed")}
@@ -58,5 +56,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     overflow: "hidden",
   },
+  photo: { height: "100%", position: "absolute", width: "100%" },
   centred: { textAlign: "center" },
 });

@@ -1,7 +1,7 @@
-import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
 
 import { corners } from "../../constants/metrics";
+import Picture from "../../device/Picture";
 import { usePhoto } from "../../store/photos";
 import InitialsDisc from "../ui/InitialsDisc";
 
@@ -12,16 +12,7 @@ export default function SmallPhoto({ photoRef, name }) {
   const { uri } = usePhoto(photoRef, "small");
   if (!uri) return <InitialsDisc name={name} size={SIZE} />;
   // Keyed, so that a recycled row never shows the last person's face.
-  return (
-    <Image
-      key={photoRef}
-      testID="small-photo"
-      source={uri}
-      accessibilityLabel=""
-      cachePolicy="none"
-      style={styles.photo}
-    />
-  );
+  return <Picture key={photoRef} testID="small-photo" uri={uri} style={styles.photo} />;
 }
 
 const styles = StyleSheet.create({
