@@ -9,6 +9,9 @@ import { onBackInTouch } from "./connection";
 // Room for a large team's small photos, beside the largest that a day can show.
 const MAX_CHARACTERS = 4_000_000;
 
+// A browser opens six connections to a server, and on a poor signal they all share it.
+const MAX_AT_ONCE = 3;
+
 const LOADING = { uri: null, removed: false, failed: false };
 
 /** By size and reference, the oldest first. */
@@ -22,9 +25,13 @@ function keep(key, photo) {
   usePhotos.setState(Object.fromEntries(kept.reverse()), true);
 }
 
+/** Small photos wait their turn, so that a long list never holds up another call. */
+const mayStart = (photos, size) =>
+  size !== "small" || Object.values(photos).filter((each) => each === LOADING).length < MAX_AT_ONCE;
+
 async function load(key, photoRef, size) {
-  const known = usePhotos.getState()[key];
-  if (known && !known.failed) return;
+  const photos = usePhotos.getState();
+  if (photos[key] || !mayStart(photos, size)) return;
   keep(key, LOADING);
   const outcome = await getPhoto(photoRef, size).then(
     (uri) => ({ uri }),
@@ -33,17 +40,29 @@ async function load(key, photoRef, size) {
   keep(key, { ...LOADING, ...outcome });
 }
 
-/** `{uri, removed, failed, retry}`. A photo that failed is tried again on reconnecting. */
+function forgetFailure(key) {
+  const { [key]: photo, ...others } = usePhotos.getState();
+  if (photo?.failed) usePhotos.setState(others, true);
+}
+
+/**
+ * `{uri, removed, failed, retry}`. A photo that failed is tried again on reconnecting. One that
+ * leaves the screen before its turn is never fetched.
+ */
 export function usePhoto(photoRef, size) {
   const key = `${size} ${photoRef}`;
   const photo = usePhotos((photos) => photos[key]);
-  const isUnknown = !photo;
-  const retry = useCallback(() => load(key, photoRef, size), [key, photoRef, size]);
+  const isDue = usePhotos((photos) => !photos[key] && mayStart(photos, size));
+  const retry = useCallback(() => forgetFailure(key), [key]);
 
   useEffect(() => {
     retry();
     return onBackInTouch(retry);
-  }, [retry, isUnknown]);
+  }, [retry]);
+
+  useEffect(() => {
+    if (isDue) load(key, photoRef, size);
+  }, [isDue, key, photoRef, size]);
 
   return { ...(photo ?? LOADING), retry };
 }
