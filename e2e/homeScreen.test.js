@@ -18,11 +18,12 @@ async function startSite(t) {
   const webAppDir = temporaryDir(t);
   fs.cpSync(WEB_APP_DIR, webAppDir, { recursive: true });
   const sockets = [];
-  const site = { webAppDir, asked: [], isDown: false };
+  const site = { webAppDir, asked: [], isDown: false, encoding: null };
   function extend(app) {
     app.server.on("connection", (socket) => sockets.push(socket));
-    app.server.prependListener("request", ({ url, socket }) => {
+    app.server.prependListener("request", ({ url, headers, socket }) => {
       site.asked.push(url);
+      if (site.encoding) headers["accept-encoding"] = site.encoding;
       if (site.isDown) socket.destroy();
     });
   }
@@ -79,6 +80,13 @@ describeInChromium("The browser app as a phone's only app", (app) => {
       installabilityErrors.filter(({ errorId }) => errorId !== "in-incognito"),
       [],
     );
+  });
+
+  test("a first visit in Tamil is at most 400 KB too, even with gzip alone", async (t) => {
+    const site = Object.assign(await startSite(t), { encoding: "gzip" });
+    await untilKept(await app.open(t, { url: site.url, locale: "ta-IN" }), "ta");
+    t.diagnostic(`${site.bytesSent()} bytes`);
+    assert.ok(site.bytesSent() <= FIRST_VISIT_MAX_BYTES, `${site.bytesSent()} bytes`);
   });
 
   test("it opens without a network on the last state, having cached only its own files", async (t) => {

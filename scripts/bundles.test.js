@@ -4,6 +4,7 @@ import path from "node:path";
 import { before, describe, test } from "node:test";
 import { listFiles } from "./lib/files.js";
 import { MOBILE } from "./lib/paths.js";
+import { WEB_SETTINGS } from "./lib/webBuild.js";
 import { expo, scratchApp, scratchFolder } from "./testing/scratch.js";
 
 const PHONES = ["android", "ios"];
@@ -21,17 +22,20 @@ const FOR_PHONES = [
 const sizeOf = (file) => fs.statSync(file).size;
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-async function exportApp(mobile, args) {
+async function exportApp(mobile, args, settings) {
   const output = scratchFolder();
-  await expo(mobile, ["export", "--output-dir", output, ...args]);
+  await expo(mobile, ["export", "--output-dir", output, ...args], settings);
   return output;
 }
 
 const bundlesOf = (output, platform) => listFiles(path.join(output, "_expo/static/js", platform));
 
-describe("sizes", () => {
+describe("sizes, with Firebase", () => {
   let output;
-  before(async () => (output = await exportApp(scratchApp(), FOR_PHONES)));
+  before(async () => {
+    const mobile = scratchApp({ "google-services.json": "{}", "GoogleService-Info.plist": "" });
+    output = await exportApp(mobile, FOR_PHONES);
+  });
 
   for (const platform of PHONES) {
     const code = HAS_HERMES ? "bytecode" : "JavaScript";
@@ -53,7 +57,7 @@ describe("contents, with a Firebase file for Android only", () => {
   before(async () => {
     const mobile = scratchApp({ "google-services.json": "{}" });
     outputs.android = outputs.ios = await exportApp(mobile, [...FOR_PHONES, "--source-maps"]);
-    outputs.web = await exportApp(MOBILE, ["--platform", "web", "--source-maps"]);
+    outputs.web = await exportApp(MOBILE, ["--platform", "web", "--source-maps"], WEB_SETTINGS);
   });
 
   for (const platform of [...PHONES, "web"]) {

@@ -9,7 +9,7 @@ import { bearerToken, deliver, deliverFailure } from "./bearer";
 // Android would otherwise wait for ever.
 const TIMEOUT_MS = 15_000;
 
-const http = create({ timeout: TIMEOUT_MS, validateStatus: null });
+const http = create({ timeout: TIMEOUT_MS, validateStatus: null, withXSRFToken: false });
 
 function addressAndSign(config) {
   config.baseURL = serverAddress();

@@ -1,2 +1,4 @@
 // A phone's Back button reaches the navigator and modals by itself.
 export const holdBrowserBack = () => () => {};
+
+export const watchBrowserBack = () => () => {};

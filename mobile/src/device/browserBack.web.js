@@ -17,14 +17,19 @@ function keepSpareInStep() {
 // After the render, so that one dialog giving way to another leaves the history alone.
 const keepInStepSoon = () => setTimeout(keepSpareInStep);
 
-window.addEventListener("popstate", () => {
+function onPop() {
   if (!removingSpare && !history.state?.spare) holders.at(-1)?.();
   removingSpare = false;
   keepInStepSoon();
-});
+}
 
-// A reload keeps the spare entry, but not what it stood for.
-keepInStepSoon();
+/** Returns a way to stop. */
+export function watchBrowserBack() {
+  window.addEventListener("popstate", onPop);
+  // A reload keeps the spare entry, but not what it stood for.
+  keepInStepSoon();
+  return () => window.removeEventListener("popstate", onPop);
+}
 
 /** The latest holder gets the browser's Back. Returns a function that lets go. */
 export function holdBrowserBack(onBack) {

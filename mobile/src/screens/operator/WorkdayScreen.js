@@ -1,5 +1,5 @@
 import { HOUR_MS } from "@oag/rules";
-import { useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { RefreshControl } from "react-native";
 
 import HomePage from "../../components/account/HomePage";
@@ -26,6 +26,8 @@ export default function WorkdayScreen({ navigation }) {
   const workday = useResource(today);
   const { data: day, fetchedAt, error, loading } = workday;
   const turningOver = useDayTurnover(workday);
+  // The recent days are drawn after the first frame, which shows today sooner.
+  const drawnDate = useDeferredValue(day?.date, null);
   const [pulled, setPulled] = useState(false);
   if (pulled && !loading) setPulled(false);
 
@@ -65,7 +67,7 @@ export default function WorkdayScreen({ navigation }) {
         ) : (
           <NotLoaded error={error} onRetry={onRefresh} />
         )}
-        {day && <RecentDays today={day.date} />}
+        {drawnDate && <RecentDays today={drawnDate} />}
       </Scroller>
     </HomePage>
   );
