@@ -125,11 +125,13 @@ test("postings, boundaries and holidays are set and shown", async (t) => {
   ]);
   assert.match(moved.out, /E7 -> E8\n {2}shift: 22:00-06:00 -> none, from 2099-01-01\n$/);
   await oag.succeeds("user disable E8 --last-day 2020-03-04");
+  await oag.succeeds("user update E8 --role none");
 
   const shows = async (line, text) => assert.match((await oag.succeeds(line)).out, text);
   await Promise.all([
     shows("user list", /^E8 .* disabled +22:00-06:00 +0 +Sun +2099-01-01$/m),
     shows("user show e8", /from 2020-02-03 to 2020-03-04\n[^]*\n2099-01-01 +Plant +Crane +none/),
+    shows("user show E8", /^Not an operator from \d{4}-\d\d-\d\d$/m),
     shows("site list", /90 m around -12.5,77 +S1 +3 days +2099-01-26$/m),
     shows("holiday list --site plant", /^2099-01-26 +Mon +Founding +Plant$/m),
   ]);

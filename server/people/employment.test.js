@@ -127,6 +127,32 @@ describeOnEachDatabase("employment", (backend) => {
     );
   });
 
+  test("keeps the day of a change of role while its hours wait for a decision", async (t) => {
+    const { api, s1, e1, change, counted } = await startEmployment(t, backend);
+    const periods = [{ from: `${march(2)}T04:00`, to: `${march(2)}T11:00` }];
+    const asked = { date: march(2), kind: "WORKED", periods, reason: "Phone off" };
+    const request = await accepted(api.correct(e1, asked));
+    await change("E1", { role: "supervisor" });
+    assert.deepEqual(await counted(e1), [1, 2]);
+    await accepted(api.decide(s1, request, { status: "APPROVED" }));
+  });
+
+  test("is left alone by a list that gives the date of another spell", async (t) => {
+    const { db, e1, change, goTo, counted } = await startEmployment(t, backend);
+    const list = (joined) => importList(db, asRows({ employeeCode: "E1", joined }));
+    await change("E1", { active: false });
+    goTo(9);
+    const { changes, stillDisabled } = await list(march(7));
+    assert.deepEqual([changes, stillDisabled.length], [[], 1]);
+
+    await change("E1", { active: true });
+    for (const joined of ["1995-06-01", march(2)]) {
+      assert.deepEqual((await list(joined)).changes, []);
+    }
+    await list(march(7));
+    assert.deepEqual(await counted(e1), [1, 2, 7, 8, 9, 10]);
+  });
+
   test("is ended by a list, whatever the supervisor cell says, which adds no leaver", async (t) => {
     const { db, e1, s1, account, goTo, counted, changesNothing } = await startEmployment(
       t,

@@ -61,6 +61,11 @@ export async function printUsers({ json }) {
 
 const describeSpell = ({ from, to }) => `Employed from ${from}${to < ALWAYS.to ? ` to ${to}` : ""}`;
 
+const describeRoleChanges = (stretches) =>
+  stretches
+    .filter(({ sets }) => sets.includes("isOperator"))
+    .map(({ isOperator, from }) => `${isOperator ? "An" : "Not an"} operator from ${from}`);
+
 export const printUser = (employeeCode) =>
   withDatabase(async ({ read }) => {
     const user = await readUser(read, await requireAccount(read, employeeCode));
@@ -71,6 +76,7 @@ export const printUser = (employeeCode) =>
       `${describePerson(user)}: role ${user.role ?? NONE}, ${statusOf(user)}`,
       `Supervisor: ${user.supervisorName ?? NONE}`,
       ...spells.map(describeSpell),
+      ...describeRoleChanges(stretches),
     ];
     await print(`${lines.join("\n")}\n\n`);
     const postings = distinctPostings(stretches).map((stretch, at) => ({

@@ -4,18 +4,22 @@ import { findRecordedDates } from "../../attendance/records.js";
 import { liveCorrections } from "../../corrections/records.js";
 import { ALWAYS, setField } from "../../postings/stretches.js";
 
-const countsAsWork = ({ kind, status }) =>
-  kind === CORRECTION_KIND.WORKED && status === CORRECTION_STATUS.APPROVED;
+const isClaimedWork = ({ kind }) => kind === CORRECTION_KIND.WORKED;
+const isApprovedWork = (correction) =>
+  isClaimedWork(correction) && correction.status === CORRECTION_STATUS.APPROVED;
 
-/** Dates in the range with punches or approved work, in order, the first and last among them. */
-async function findWorkedDates(executor, { id }, range) {
+/** Dates in the range with punches or such work, in order, the first and last among them. */
+async function findWorkedDates(executor, { id }, range, isWork) {
   const punched = (await findRecordedDates(executor, [id], range)).get(id);
   const corrections = (await liveCorrections(executor, { userIds: [id], ...range })).get(id);
-  const approved = corrections.filter(countsAsWork).map(({ date }) => date);
-  return [...(punched ? [punched.first, punched.last] : []), ...approved].sort();
+  const corrected = corrections.filter(isWork).map(({ date }) => date);
+  return [...(punched ? [punched.first, punched.last] : []), ...corrected].sort();
 }
 
-/** A day that someone has worked stays theirs, so they stop counting on the next. */
+/**
+ * A day that someone has worked stays theirs, so they stop counting on the next. So does one whose
+ * request still waits, since a role cannot be backdated once it is approved.
+ */
 export async function planRole(executor, { request, person, day }, refuse) {
   const isOperator = Number(person.role === ROLE.OPERATOR);
   if (person.stretches.at(-1).isOperator === isOperator) return;
@@ -24,7 +28,7 @@ export async function planRole(executor, { request, person, day }, refuse) {
     return;
   }
   const ahead = { from: day.date, to: ALWAYS.to };
-  const worked = isOperator ? [] : await findWorkedDates(executor, person, ahead);
+  const worked = isOperator ? [] : await findWorkedDates(executor, person, ahead, isClaimedWork);
   const lastChange = person.stretches.findLast(({ sets }) => sets.includes("isOperator"));
   const dates = [day.date, lastChange?.from, worked.length > 0 && shiftDay(worked.at(-1), 1)];
   const change = {
@@ -40,6 +44,12 @@ const rejoin = (spells, date) =>
   spells.at(-1)?.to >= date
     ? spells.with(-1, { ...spells.at(-1), to: ALWAYS.to })
     : [...spells, { from: date, to: ALWAYS.to }];
+
+/** A list may give the date on which someone first joined, or came back without being enabled. */
+function isOfAnotherSpell({ line, joined, lastDay }, spells) {
+  if (!line) return spells.some((spell) => spell.from === joined);
+  return joined <= spells.at(-2)?.to || (!lastDay && joined > spells.at(-1).to);
+}
 
 /** The person's spells after the request, or a `problem`. */
 function spellsAskedFor({ request, person, day }, wasActive) {
@@ -57,8 +67,7 @@ function spellsAskedFor({ request, person, day }, wasActive) {
     return { problem: `${person.employeeCode} is disabled and has no dates: enable them first` };
   }
 
-  // A list may still give the date on which someone who came back first joined.
-  const from = !joined || spells.some((spell) => spell.from === joined) ? latest.from : joined;
+  const from = !joined || isOfAnotherSpell(request, spells) ? latest.from : joined;
   const to = lastDay ?? (wasActive && !person.active ? day.date : latest.to);
   if (previous?.to >= from) {
     return {
@@ -95,7 +104,7 @@ export async function planEmployment(executor, roster, step, refuse) {
     return [];
   }
   for (const range of person.spells.flatMap((spell, at) => rangesCut(spell, spells[at]))) {
-    const [date] = await findWorkedDates(executor, person, range);
+    const [date] = await findWorkedDates(executor, person, range, isApprovedWork);
     if (!date) continue;
     const fault = "which would fall outside their employment";
     refuse(request, `${person.employeeCode} has a recorded day on ${date}, ${fault}`);
