@@ -1,8 +1,6 @@
 // An "instant" is milliseconds since 1970, always taken from this process's clock.
 import { tzOffset } from "@date-fns/tz";
-import { DAY_MS, instantOfLocal, MINUTE_MS, utcDayAt } from "#rules";
-
-export const isoOrNull = (instant) => (instant === null ? null : new Date(instant).toISOString());
+import { DAY_MS, HOUR_MS, instantOfLocal, MINUTE_MS, twoDigits, utcDayAt } from "#rules";
 
 export const serverTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone ?? "UTC";
 
@@ -39,6 +37,19 @@ export function remembered(work) {
   };
 }
 
+/** The date in UTC, by its number of days since 1970. */
+export const dayNumbered = remembered((number) => utcDayAt(number * DAY_MS));
+
+/** What toISOString gives, several times as fast: a page of complaints needs 200 of them. */
+export function isoOrNull(instant) {
+  if (instant === null) return null;
+  const dayNumber = Math.floor(instant / DAY_MS);
+  const ms = instant - dayNumber * DAY_MS;
+  const part = (unitMs) => twoDigits(Math.floor(ms / unitMs) % 60);
+  const time = `${part(HOUR_MS)}:${part(MINUTE_MS)}:${part(1000)}`;
+  return `${dayNumbered(dayNumber)}T${time}.${String(Math.floor(ms % 1000)).padStart(3, "0")}Z`;
+}
+
 // tzOffset keeps a formatter for every spelling, so it is given only one.
 const askIntl = (timeZone, instant) => tzOffset(timeZone.toLowerCase(), new Date(instant));
 
@@ -59,7 +70,7 @@ export const offsetsAround = remembered((day, timeZone) => {
 });
 
 const offsetsOfUtcDay = remembered((dayNumber, timeZone) =>
-  offsetsAround(utcDayAt(dayNumber * DAY_MS), timeZone),
+  offsetsAround(dayNumbered(dayNumber), timeZone),
 );
 
 /** Minutes east of UTC. Intl is slow, so it is asked only once for each zone and day. */

@@ -4,13 +4,21 @@ import { tzOffset } from "@date-fns/tz";
 import fc from "fast-check";
 import { DAY_MS } from "#rules";
 import { anyPlace } from "./attendance/testing/arbitraries.js";
-import { offsetAt, offsetsAround } from "./time.js";
+import { isoOrNull, offsetAt, offsetsAround } from "./time.js";
 
 test("a clock change is found to the millisecond", () => {
   const change = { before: -300, after: -240, changesAt: Date.parse("2027-03-14T07:00Z") };
   assert.deepEqual(offsetsAround("2027-03-12", "America/New_York"), change);
   assert.equal(offsetAt(change.changesAt - 1, "America/New_York"), change.before);
   assert.equal(offsetAt(change.changesAt, "America/New_York"), change.after);
+});
+
+test("an instant is written as toISOString writes it", () => {
+  const anyInstant = fc.integer({ min: -1e12, max: Date.parse("9999-12-31") });
+  const property = fc.property(anyInstant, (instant) => {
+    assert.equal(isoOrNull(instant), new Date(instant).toISOString());
+  });
+  fc.assert(property, { seed: 1, numRuns: 1000 });
 });
 
 test("remembered offsets are Intl's", () => {

@@ -193,4 +193,20 @@ describeOnEachDatabase("asking for a correction", (backend) => {
       ["status field.notOneOf", "limit field.badLimit", "cursor field.badCursor"],
     );
   });
+
+  test("a team's list reaches back over any gap", async (t) => {
+    const { api, supervisor, addOperator, enter, setClock } = await startPlant(t, backend);
+    const operator = await addOperator();
+    const made = [];
+    for (const day of ["01", "02", "03"]) made.unshift((await enter(notWorked(day), operator)).id);
+    setClock("2029-01-13T07:00:00Z");
+    const later = await accepted(api.signIn(supervisor));
+
+    const first = await accepted(api.corrections(later, { limit: 2 }));
+    const second = await accepted(api.corrections(later, { cursor: first.nextCursor }));
+    assert.deepEqual(
+      [...first.items, ...second.items].map(({ id }) => id),
+      made,
+    );
+  });
 });

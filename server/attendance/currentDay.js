@@ -39,7 +39,7 @@ export async function findCurrentDays(executor, timelines, now) {
   return new Map(people.map((person) => [person.userId, dayOn(person, person.today, now)]));
 }
 
-export async function findCurrentDay(executor, userId, now, unsavedTimeline) {
-  const timeline = unsavedTimeline ?? (await readTimeline(executor, userId, rangeAround(now)));
+export async function findCurrentDay(executor, userId, now, knownTimeline) {
+  const timeline = knownTimeline ?? (await readTimeline(executor, userId, rangeAround(now)));
   return (await findCurrentDays(executor, new Map([[userId, timeline]]), now)).get(userId);
 }

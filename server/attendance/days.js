@@ -20,6 +20,12 @@ const CURRENT_AFTER_FINISH_MS = 4 * HOUR_MS;
 /** The dates whose records can bear on the current day, in any zone. */
 export const recentRange = (now) => ({ from: utcDayNear(now, -3), to: utcDayNear(now, 2) });
 
+/** The shortest range that holds all of `dates`. */
+export function rangeOf(dates) {
+  const sorted = dates.toSorted();
+  return { from: sorted[0], to: sorted.at(-1) };
+}
+
 /** The dates that a timeline must cover, to tell the current day and the days of `range`. */
 export function rangeAround(now, range) {
   const [from, to] = [utcDayNear(now, -4), utcDayNear(now, 6)];

@@ -1,5 +1,5 @@
 // What `day close` did to days that nobody had checked in to, and which so have no record.
-import { among } from "../db/among.js";
+import { prepareAmong } from "../db/among.js";
 import { inBatches } from "../db/batches.js";
 import { prepare } from "../db/executor.js";
 
@@ -8,17 +8,17 @@ export const EVERYONE = "";
 
 const FIELDS = ["userId", "date", "siteId", "at"];
 
-const closingsSince = prepare((db, $) =>
+const closingsSince = prepareAmong((db, among, $) =>
   db
     .selectFrom("earlyClosings")
     .select(FIELDS)
-    .where(among(db, "userId", $.userIds))
+    .where((eb) => eb.or([among("userId"), eb("userId", "=", EVERYONE)]))
     .where("date", ">=", $.from),
 );
 
 /** These people's `{userId, date, siteId, at}` from a date on, and those for EVERYONE. */
 export const readEarlyClosings = (executor, userIds, from) =>
-  closingsSince(executor, { userIds: JSON.stringify([...userIds, EVERYONE]), from });
+  closingsSince(executor, userIds, { from });
 
 export const saveEarlyClosings = (tx, closings) =>
   inBatches(closings, (batch) =>

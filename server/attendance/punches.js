@@ -1,4 +1,4 @@
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 import { DAY_MS, DAY_STATE, ERROR, message, monthOf, placeOf, punchRefusal } from "#rules";
 import { reopenAfterPunch } from "../corrections/changes.js";
 import { ApiError } from "../errors.js";
@@ -72,7 +72,7 @@ export function recordPunch(db, caller, { kind, key }, evidence) {
   const { date, lat, lng, accuracyM, address, mocked = false, jpeg } = evidence;
   const details = { date, lat, lng, accuracyM, address, mocked };
   // Digested here, so that the lock is not held meanwhile.
-  const content = key && [kind, details, createHash("sha256").update(jpeg).digest("base64")];
+  const content = key && [kind, details, hash("sha256", jpeg, "base64")];
   return submitPunch(db, caller, { subject: caller.id, key, content }, (tx) =>
     punchDay(tx, caller.id, kind, { ...details, jpeg }),
   );

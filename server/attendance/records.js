@@ -2,7 +2,7 @@
 // closedAt, checkIn, checkOut}`, and is made by its check-in.
 import { sql } from "kysely";
 import { DAY_STATE } from "#rules";
-import { among } from "../db/among.js";
+import { prepareAmong } from "../db/among.js";
 import { columns, prepare } from "../db/executor.js";
 import { ALWAYS } from "../postings/stretches.js";
 
@@ -27,88 +27,87 @@ const DAY_FIELDS = ["siteId", "timeZone", "closesAt", "closedAt"];
 const COUNTED_FIELDS = ["at", "mocked", "place", "photoId"];
 const EVIDENCE_FIELDS = [...COUNTED_FIELDS, "lat", "lng", "accuracyM", "address", "distanceM"];
 
-const toPunch = (row) => ({
-  at: row.at,
-  lat: row.lat,
-  lng: row.lng,
-  accuracyM: row.accuracyM,
-  address: row.address,
-  mocked: row.mocked === 1,
-  photoRef: row.photoId,
-  distanceM: row.distanceM,
-  place: row.place,
-});
+const KINDS = ["checkIn", "checkOut"];
 
-/** A day's rows, one for each punch, must lie together. */
-function toRecords(rows) {
-  const records = [];
-  let record;
-  for (const row of rows) {
-    const { userId, date, siteId, timeZone, closesAt, closedAt } = row;
-    if (record?.date !== date || record.userId !== userId) {
-      record = {
-        userId,
-        date,
-        siteId,
-        timeZone,
-        closesAt,
-        closedAt,
-        checkIn: null,
-        checkOut: null,
-      };
-      records.push(record);
-    }
-    record[row.kind] = toPunch(row);
-  }
-  return records;
+// One row holds a day and both of its punches, as `checkIn_at`, `checkOut_at` and so on.
+function punchReader(kind) {
+  const column = Object.fromEntries(EVIDENCE_FIELDS.map((field) => [field, `${kind}_${field}`]));
+  return (row) =>
+    row[column.at] === null
+      ? null
+      : {
+          at: row[column.at],
+          lat: row[column.lat],
+          lng: row[column.lng],
+          accuracyM: row[column.accuracyM],
+          address: row[column.address],
+          mocked: row[column.mocked] === 1,
+          photoRef: row[column.photoId],
+          distanceM: row[column.distanceM],
+          place: row[column.place],
+        };
 }
 
-// Every day has a punch. The join is a left one so that SQLite starts from the days.
+const [checkInOf, checkOutOf] = KINDS.map(punchReader);
+
+const toRecord = (row) => ({
+  userId: row.userId,
+  date: row.date,
+  siteId: row.siteId,
+  timeZone: row.timeZone,
+  closesAt: row.closesAt,
+  closedAt: row.closedAt,
+  checkIn: checkInOf(row),
+  checkOut: checkOutOf(row),
+});
+
+// Every day has a check-in. That join too is a left one, so that SQLite starts from the days.
 const selectPunches = (db, fields, days = "attendanceDays as days") =>
-  db
-    .selectFrom(days)
-    .leftJoin("punches", (join) =>
-      join.onRef("punches.userId", "=", "days.userId").onRef("punches.date", "=", "days.date"),
-    )
-    .select(["days.userId", "days.date", ...DAY_FIELDS, "kind", ...fields]);
+  KINDS.reduce(
+    (query, kind) =>
+      query
+        .leftJoin(`punches as ${kind}`, (join) =>
+          join
+            .onRef(`${kind}.userId`, "=", "days.userId")
+            .onRef(`${kind}.date`, "=", "days.date")
+            .on(`${kind}.kind`, "=", sql.lit(kind)),
+        )
+        .select(fields.map((field) => `${kind}.${field} as ${kind}_${field}`)),
+    db.selectFrom(days).select(["days.userId", "days.date", ...DAY_FIELDS]),
+  );
 
 const within = (query, $) => query.where("days.date", ">=", $.from).where("days.date", "<=", $.to);
-
-const ofPeople = (db, $, fields) =>
-  within(selectPunches(db, fields), $)
-    .where(among(db, "days.userId", $.userIds))
-    .orderBy("days.userId")
-    .orderBy("days.date");
 
 // The column repeats what the punches say, so that these days are found without a join.
 const hasNoCheckOut = sql`"checkedOut" = 0`;
 
-function recordReader(build) {
-  const rowsOf = prepare(build);
+function recordReader(fields, narrow = (days) => days) {
+  const rowsOf = prepareAmong((db, among, $) =>
+    narrow(within(selectPunches(db, fields), $), $)
+      .where(among("days.userId"))
+      .orderBy("days.userId")
+      .orderBy("days.date"),
+  );
   return async (executor, userIds, search) =>
-    toRecords(await rowsOf(executor, { userIds: JSON.stringify(userIds), ...search }));
+    (await rowsOf(executor, userIds, search)).map(toRecord);
 }
 
 /** `(executor, userIds, range)`. Their punches hold only what counting a day needs. */
-export const readRecords = recordReader((db, $) => ofPeople(db, $, COUNTED_FIELDS));
+export const readRecords = recordReader(COUNTED_FIELDS);
 
 /** Like `readRecords`, with whole punches. */
-export const readEvidence = recordReader((db, $) => ofPeople(db, $, EVIDENCE_FIELDS));
+export const readEvidence = recordReader(EVIDENCE_FIELDS);
 
-const latestReader = (fields) =>
-  recordReader((db, $) =>
-    ofPeople(db, $, fields).where((eb) =>
-      eb("days.date", ">=", $.since).or("closesAt", ">", $.closesAfter),
-    ),
-  );
+const latest = (days, $) =>
+  days.where((eb) => eb("days.date", ">=", $.since).or("closesAt", ">", $.closesAfter));
 
 /** Like those two, for the days from `since` on and earlier ones that close after `closesAfter`. */
-export const readLatest = latestReader(COUNTED_FIELDS);
-export const readLatestEvidence = latestReader(EVIDENCE_FIELDS);
+export const readLatest = recordReader(COUNTED_FIELDS, latest);
+export const readLatestEvidence = recordReader(EVIDENCE_FIELDS, latest);
 
-/** Like `readRecords`, for the days without a check-out. */
-export const readUnfinished = recordReader((db, $) =>
-  ofPeople(db, $, COUNTED_FIELDS).where(hasNoCheckOut),
+/** Like `readRecords`, for the days that had closed without a check-out by `now`. */
+export const readUnfinished = recordReader(COUNTED_FIELDS, (days, $) =>
+  days.where(hasNoCheckOut).where((eb) => eb("closesAt", "<=", $.now).or("closedAt", "<=", $.now)),
 );
 
 /** The ids of all who have a day without a check-out in the range. */
@@ -141,16 +140,16 @@ export async function* recordedDayPages(executor, { from, to, userId, siteId }) 
       .orderBy("userId")
       .limit(PAGE_SIZE);
     const punches = selectPunches(executor, EVIDENCE_FIELDS, page.as("days"));
-    const records = toRecords(await punches.orderBy("days.date").orderBy("days.userId").execute());
-    yield records;
-    after = records[PAGE_SIZE - 1];
+    const rows = await punches.orderBy("days.date").orderBy("days.userId").execute();
+    yield rows.map(toRecord);
+    after = rows[PAGE_SIZE - 1];
   }
 }
 
 const checkInsOf = (db, userId) =>
   db.selectFrom("punches").where("userId", "=", userId).where("kind", "=", sql.lit("checkIn"));
 
-const recordedDates = prepare((db, $) => {
+const recordedDates = prepareAmong((db, among, $) => {
   const endOf = (order) =>
     checkInsOf(db, sql.ref("users.id"))
       .select("date")
@@ -162,7 +161,7 @@ const recordedDates = prepare((db, $) => {
   return db
     .selectFrom("users")
     .select(["id", endOf("asc").as("first"), endOf("desc").as("last")])
-    .where(among(db, "id", $.userIds));
+    .where(among("id"));
 });
 
 /**
@@ -171,8 +170,8 @@ const recordedDates = prepare((db, $) => {
  */
 export async function findRecordedDates(executor, userIds, range = ALWAYS) {
   const { from = ALWAYS.from, to = ALWAYS.to } = range;
-  const search = { userIds: JSON.stringify(userIds), from, to, now: Date.now() };
-  const rows = (await recordedDates(executor, search)).filter(({ first }) => first !== null);
+  const found = await recordedDates(executor, userIds, { from, to, now: Date.now() });
+  const rows = found.filter(({ first }) => first !== null);
   return new Map(rows.map(({ id, first, last }) => [id, { first, last }]));
 }
 

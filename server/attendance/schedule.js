@@ -1,6 +1,6 @@
 // What a person's postings make of each date, whether or not they come to work.
-import { DAY_MS, HOUR_MS, shiftDay, shiftSpan, utcDayAt } from "#rules";
-import { offsetsAround, remembered, startOfDay } from "../time.js";
+import { DAY_MS, HOUR_MS, shiftDay, shiftSpan } from "#rules";
+import { dayNumbered, offsetsAround, remembered, startOfDay } from "../time.js";
 import { workdayOn } from "./workday.js";
 
 /** How long before its shift a date becomes the current day, and so when the last must close. */
@@ -9,8 +9,6 @@ const OPEN_AFTER_SHIFT_MS = { least: 2 * HOUR_MS, most: 10 * HOUR_MS };
 
 export const dayBefore = remembered((date) => shiftDay(date, -1));
 export const dayAfter = remembered((date) => shiftDay(date, 1));
-
-const dayNumbered = remembered((number) => utcDayAt(number * DAY_MS));
 
 /** The date in UTC, `days` after `instant`. */
 export const utcDayNear = (instant, days) => dayNumbered(Math.floor(instant / DAY_MS) + days);

@@ -4,7 +4,7 @@ import { readTeamAccounts } from "../auth/accounts.js";
 import { readTimelines } from "../postings/timeline.js";
 import { toPerson } from "./access.js";
 import { readPeople } from "./currentDay.js";
-import { rangeAround, recentRange } from "./days.js";
+import { rangeAround, rangeOf, recentRange } from "./days.js";
 import { readFacts, readRange } from "./entries.js";
 import { scheduleOn, siteDateAt, utcDayNear } from "./schedule.js";
 import { readUnsettled } from "./unsettled.js";
@@ -37,9 +37,12 @@ async function openTeam(executor, supervisor, range, now) {
 /** Everyone employed on `date`, or else on their own current day, by name. */
 export async function readTeam(executor, supervisor, date) {
   const now = Date.now();
-  const range = date ? { from: date, to: date } : recentRange(now);
-  const { today, people, toItem } = await openTeam(executor, supervisor, range, now);
-  const factsOn = await (date ? readRange : readFacts)(executor, people, range, now);
+  const asked = date && { from: date, to: date };
+  const { today, people, toItem } = await openTeam(executor, supervisor, asked, now);
+  const currentDays = () => rangeOf([today, ...[...people.values()].map((each) => each.today)]);
+  const factsOn = await (asked
+    ? readRange(executor, people, asked, now)
+    : readFacts(executor, people, currentDays(), now));
   const items = [...people.values()]
     .filter((person) => person.timeline.employedOn(date ?? person.today))
     .map((person) => toItem(person, countDay(factsOn(person, date ?? person.today))));

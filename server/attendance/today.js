@@ -1,6 +1,6 @@
 // The AttendanceDay: a day as its owner's Attendance screen needs it.
 import { localAt, shiftDay } from "#rules";
-import { readTimeline } from "../postings/timeline.js";
+import { readTimelines } from "../postings/timeline.js";
 import { boundaryOf } from "../sites/sites.js";
 import { isoOrNull, offsetsAround } from "../time.js";
 import { addRecords, readPeople } from "./currentDay.js";
@@ -37,7 +37,7 @@ export async function readPerson(executor, userId, now, date) {
   const since = utcDayNear(now, -3 - MISSED_CHECK_OUT_DAYS);
   const asked = date ?? since;
   const range = rangeAround(now, { from: asked < since ? asked : since, to: asked });
-  const timelines = new Map([[userId, await readTimeline(executor, userId, range)]]);
+  const timelines = await readTimelines(executor, [userId], range);
   const people = await readPeople(executor, timelines, now, readLatestEvidence);
   if (date && date !== people.get(userId).today) {
     addRecords(people, await readEvidence(executor, [userId], { from: date, to: date }));

@@ -2,13 +2,14 @@
 import { countDay, MARK } from "#rules";
 import { batchesOf } from "../db/batches.js";
 import { addRecords } from "./currentDay.js";
+import { rangeOf } from "./days.js";
 import { readFacts, readPeopleFor } from "./entries.js";
-import { closedAtOf, findUnfinishedIds, readUnfinished } from "./records.js";
+import { findUnfinishedIds, readUnfinished } from "./records.js";
 
 /** `{userId, day}` with a DayEntry, by person and date, outside the locked months. */
 export async function readUnsettled(executor, people, range, now) {
-  const unfinished = await readUnfinished(executor, [...people.keys()], range);
-  const closed = unfinished.filter((record) => closedAtOf(record, now) !== null);
+  const search = { from: range.from, to: range.to, now };
+  const closed = await readUnfinished(executor, [...people.keys()], search);
   if (closed.length === 0) return [];
 
   // A record that is held already may have whole punches, which these have not.
@@ -16,7 +17,7 @@ export async function readUnsettled(executor, people, range, now) {
     people,
     closed.filter(({ userId, date }) => !people.get(userId).records.has(date)),
   );
-  const factsOn = await readFacts(executor, people, range, now);
+  const factsOn = await readFacts(executor, people, rangeOf(closed.map(({ date }) => date)), now);
   return closed.flatMap(({ userId, date }) => {
     const facts = factsOn(people.get(userId), date);
     const day = countDay(facts);

@@ -1,5 +1,5 @@
 // An account is a person's row. Their site and the rest of their posting depend on the date.
-import { among } from "../db/among.js";
+import { prepareAmong } from "../db/among.js";
 import { prepare, prepareOne } from "../db/executor.js";
 import { foldedKey, matchKey } from "../matchKeys.js";
 
@@ -17,7 +17,6 @@ const ACCOUNT_COLUMNS = [
 export const selectAccounts = (db) => db.selectFrom("users").select(ACCOUNT_COLUMNS);
 
 const accountById = prepareOne((db, $) => selectAccounts(db).where("users.id", "=", $.id));
-const accountsById = prepare((db, $) => selectAccounts(db).where(among(db, "users.id", $.ids)));
 const accountsBySupervisor = prepare((db, $) =>
   selectAccounts(db).where("supervisorId", "=", $.supervisorId),
 );
@@ -33,7 +32,9 @@ const updatePassword = prepare((db, $) =>
 
 export const readAccount = (executor, id) => accountById(executor, { id });
 
-export const readAccounts = (executor, ids) => accountsById(executor, { ids: JSON.stringify(ids) });
+export const readAccounts = prepareAmong((db, among) =>
+  selectAccounts(db).where(among("users.id")),
+);
 
 /** All whose supervisor this is now, whatever their role or state, in no order. */
 export const readTeamAccounts = (executor, supervisorId) =>

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from "node:crypto";
+import { hash, randomBytes } from "node:crypto";
 import { DAY_MS, ERROR, HOUR_MS } from "#rules";
 import { columns, prepare, prepareOne } from "../db/executor.js";
 import { ApiError } from "../errors.js";
@@ -9,7 +9,7 @@ const AGE_MAX_MS = 180 * DAY_MS;
 // So that only one request in an hour costs a write.
 const RENEWAL_STEP_MS = HOUR_MS;
 
-export const sha256 = (text) => createHash("sha256").update(text).digest("base64url");
+export const sha256 = (text) => hash("sha256", text, "base64url");
 
 const insertSession = prepare((db) =>
   db.insertInto("sessions").values(columns("tokenHash", "userId", "expiresAt", "renewableUntil")),

@@ -1,7 +1,7 @@
 // Reads corrections. A "row" has no history, and its `periods` are parsed.
 import { sql } from "kysely";
 import { CORRECTION_STATUS, LEAVE_DAYS_MAX, ROLE, shiftDay } from "#rules";
-import { among } from "../db/among.js";
+import { prepareAmong } from "../db/among.js";
 import { prepare, prepareOne } from "../db/executor.js";
 import { isoOrNull } from "../time.js";
 
@@ -30,10 +30,10 @@ const touching = (query, $) =>
 
 const searchOf = ({ from, to }) => ({ from, to, earliest: shiftDay(from, -LEAVE_DAYS_MAX) });
 
-const liveInRange = prepare((db, $) =>
+const liveInRange = prepareAmong((db, among, $) =>
   touching(db.selectFrom("corrections"), $)
     .select(["id", "userId", "date", "lastDate", "kind", "status", "approvalOrder", "periods"])
-    .where(among(db, "userId", $.userIds))
+    .where(among("userId"))
     .where("status", "in", [CORRECTION_STATUS.PENDING, CORRECTION_STATUS.APPROVED]),
 );
 
@@ -42,22 +42,19 @@ const liveInRange = prepare((db, $) =>
  * in the order that `countDay` needs.
  */
 export async function liveCorrections(executor, { userIds, from, to }) {
-  const rows = await liveInRange(executor, {
-    userIds: JSON.stringify(userIds),
-    ...searchOf({ from, to }),
-  });
+  const rows = await liveInRange(executor, userIds, searchOf({ from, to }));
   const byUser = new Map(userIds.map((userId) => [userId, []]));
   rows.sort((first, second) => first.approvalOrder - second.approvalOrder);
   for (const row of rows) byUser.get(row.userId).push(toRow(row));
   return byUser;
 }
 
-const stepsOf = prepare((db, $) =>
+const stepsOf = prepareAmong((db, among) =>
   db
     .selectFrom("correctionSteps")
     .leftJoin("users", "users.id", "byUserId")
     .select(["correctionId", "status", "at", "byUserId", "name as byName", "afterPunch", "remark"])
-    .where(among(db, "correctionId", $.ids))
+    .where(among("correctionId"))
     .orderBy("correctionId")
     .orderBy("position"),
 );
@@ -75,7 +72,7 @@ const toStep = ({ status, byUserId, byName, at, remark, afterPunch }) => ({
 export async function withHistories(executor, rows) {
   if (rows.length === 0) return [];
   const histories = new Map(rows.map(({ id }) => [id, []]));
-  for (const step of await stepsOf(executor, { ids: JSON.stringify([...histories.keys()]) })) {
+  for (const step of await stepsOf(executor, [...histories.keys()])) {
     histories.get(step.correctionId).push(toStep(step));
   }
   return rows.map((row) => ({
@@ -93,14 +90,11 @@ export async function withHistories(executor, rows) {
   }));
 }
 
-const rowsById = prepare((db, $) =>
-  selectCorrections(db)
-    .where(among(db, "corrections.id", $.ids))
-    .orderBy("corrections.id"),
+const rowsById = prepareAmong((db, among) =>
+  selectCorrections(db).where(among("corrections.id")).orderBy("corrections.id"),
 );
 
-export const findRows = async (executor, ids) =>
-  (await rowsById(executor, { ids: JSON.stringify(ids) })).map(toRow);
+export const findRows = async (executor, ids) => (await rowsById(executor, ids)).map(toRow);
 
 export const findCorrections = async (executor, ids) =>
   withHistories(executor, await findRows(executor, ids));

@@ -1,5 +1,8 @@
 import { Kysely } from "kysely";
 
+// By instance. Kysely's own way to it costs half a dozen promises, which a prepared query skips.
+const directWays = new WeakMap();
+
 /**
  * A Kysely instance that hands each compiled query to `executeQuery`. Connections and transactions
  * stay with our own drivers, since Kysely's can neither wait for a lock nor commit in groups.
@@ -11,7 +14,7 @@ export function createExecutor({ Adapter, QueryCompiler, Introspector }, execute
     acquireConnection: async () => connection,
     releaseConnection: async () => {},
   };
-  return new Kysely({
+  const executor = new Kysely({
     dialect: {
       createDriver: () => driver,
       createAdapter: () => new Adapter(),
@@ -19,6 +22,8 @@ export function createExecutor({ Adapter, QueryCompiler, Introspector }, execute
       createIntrospector: (executor) => new Introspector(executor),
     },
   });
+  directWays.set(executor, connection);
+  return executor;
 }
 
 class Placeholder {
@@ -51,9 +56,10 @@ export function prepare(build) {
     if (!compiledFor.has(executor)) {
       compiledFor.set(executor, build(executor, placeholders).compile());
     }
-    const compiled = compiledFor.get(executor);
-    const parameters = compiled.parameters.map((parameter) => fill(parameter, values));
-    const { rows } = await executor.executeQuery({ ...compiled, parameters, statementName });
+    const { query, queryId, sql, parameters: slots } = compiledFor.get(executor);
+    const parameters = slots.map((slot) => fill(slot, values));
+    const runner = directWays.get(executor) ?? executor;
+    const { rows } = await runner.executeQuery({ query, queryId, sql, parameters, statementName });
     return rows;
   };
 }

@@ -1,8 +1,8 @@
 import { answerError, isFaultOfOurs } from "./errorAnswers.js";
 import { oneAtATime } from "./oneAtATime.js";
 
-// On PostgreSQL a check is a round trip. Each write makes its own, so only reads go on meanwhile.
-const TRUSTED_MS = { sqlite: 0, postgres: 100 };
+// Each write makes its own check, so only reads go on meanwhile.
+const TRUSTED_MS = 100;
 
 /** Makes the API answer 503 while its database is not the one that it opened, in the same format. */
 export function refuseChangedDatabase(app, db) {
@@ -14,7 +14,7 @@ export function refuseChangedDatabase(app, db) {
 
   app.addHook("onRequest", (request, reply, done) => {
     const isApiCall = request.routeOptions.schema?.response !== undefined;
-    if (!isApiCall || performance.now() - checkedAt < TRUSTED_MS[db.dialect]) return done();
+    if (!isApiCall || performance.now() - checkedAt < TRUSTED_MS) return done();
     return void check().then(() => done(), done);
   });
 

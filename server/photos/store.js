@@ -1,5 +1,5 @@
 // Photos are kept in the database, so that a punch and its photo commit together.
-import { among } from "../db/among.js";
+import { prepareAmong } from "../db/among.js";
 import { columns, prepare, prepareOne } from "../db/executor.js";
 import { newId } from "../db/ids.js";
 
@@ -50,33 +50,30 @@ export const saveSmallPhoto = prepare((db, $) =>
     .onConflict((conflict) => conflict.doNothing()),
 );
 
-const selectAmong = (db, $) => db.selectFrom("photos").where(among(db, "id", $.ids));
+const selectAmong = (db, among) => db.selectFrom("photos").where(among("id"));
 
-const keptIds = prepare((db, $) => selectAmong(db, $).select("id"));
+const keptIds = prepareAmong((db, among) => selectAmong(db, among).select("id"));
 
 /** Those of `ids` that have not been removed. */
 export const findKeptPhotos = async (executor, ids) =>
-  (await keptIds(executor, { ids: JSON.stringify(ids) })).map(({ id }) => id);
+  (await keptIds(executor, ids)).map(({ id }) => id);
 
-const sizesOf = prepare((db, $) =>
-  selectAmong(db, $).select(["id", db.fn("length", ["jpeg"]).as("bytes")]),
+/** `(executor, ids)`: the `{id, bytes}` of those that have not been removed. */
+export const measurePhotos = prepareAmong((db, among) =>
+  selectAmong(db, among).select(["id", db.fn("length", ["jpeg"]).as("bytes")]),
 );
 
-/** The `{id, bytes}` of those of `ids` that have not been removed. */
-export const measurePhotos = (executor, ids) => sizesOf(executor, { ids: JSON.stringify(ids) });
-
-const noteRemoval = prepare((db, $) =>
+const noteRemoval = prepareAmong((db, among) =>
   db
     .insertInto("removedPhotos")
     .columns(["id", "userId"])
-    .expression(selectAmong(db, $).select(["id", "userId"])),
+    .expression(selectAmong(db, among).select(["id", "userId"])),
 );
 
-const deletePhotos = prepare((db, $) => db.deleteFrom("photos").where(among(db, "id", $.ids)));
+const deletePhotos = prepareAmong((db, among) => db.deleteFrom("photos").where(among("id")));
 
 /** Deletes the rows and their small copies, since an emptied row would still hold its page. */
 export async function removePhotos(tx, ids) {
-  const list = { ids: JSON.stringify(ids) };
-  await noteRemoval(tx, list);
-  await deletePhotos(tx, list);
+  await noteRemoval(tx, ids);
+  await deletePhotos(tx, ids);
 }

@@ -1,8 +1,7 @@
 // Reads and writes stretches and spells of employment, for many people at once. A spell is
 // `{from, to}`, and runs to ALWAYS.to until the person leaves.
-import { among } from "../db/among.js";
+import { prepareAmong } from "../db/among.js";
 import { prepareInsert } from "../db/batches.js";
-import { prepare } from "../db/executor.js";
 import { POSTING_FIELDS } from "./stretches.js";
 
 const SPELL_COLUMNS = ["userId", "from", "to"];
@@ -10,28 +9,21 @@ const STRETCH_COLUMNS = [...SPELL_COLUMNS, "sets", "isOperator", ...POSTING_FIEL
 
 const insertStretches = prepareInsert("postings", STRETCH_COLUMNS);
 const insertSpells = prepareInsert("spells", SPELL_COLUMNS);
-const stretchRows = prepare((db, $) =>
+const stretchRows = prepareAmong((db, among, $) =>
   db
     .selectFrom("postings")
     .select(STRETCH_COLUMNS)
-    .where(among(db, "userId", $.ids))
+    .where(among("userId"))
     .where("to", ">=", $.since)
     .orderBy("to"),
 );
-const deleteStretches = prepare((db, $) =>
-  db
-    .deleteFrom("postings")
-    .where(among(db, "userId", $.ids))
-    .where("to", ">=", $.since),
+const deleteStretches = prepareAmong((db, among, $) =>
+  db.deleteFrom("postings").where(among("userId")).where("to", ">=", $.since),
 );
-const spellRows = prepare((db, $) =>
-  db
-    .selectFrom("spells")
-    .select(SPELL_COLUMNS)
-    .where(among(db, "userId", $.ids))
-    .orderBy("to"),
+const spellRows = prepareAmong((db, among) =>
+  db.selectFrom("spells").select(SPELL_COLUMNS).where(among("userId")).orderBy("to"),
 );
-const deleteSpells = prepare((db, $) => db.deleteFrom("spells").where(among(db, "userId", $.ids)));
+const deleteSpells = prepareAmong((db, among) => db.deleteFrom("spells").where(among("userId")));
 
 function groupByPerson(userIds, rows) {
   const byPerson = new Map(userIds.map((id) => [id, []]));
@@ -41,19 +33,19 @@ function groupByPerson(userIds, rows) {
 
 /** Each person's stretches that end on `since` or later, in order. */
 export async function readStretches(executor, userIds, since) {
-  const rows = await stretchRows(executor, { ids: JSON.stringify(userIds), since });
+  const rows = await stretchRows(executor, userIds, { since });
   for (const row of rows) row.sets = row.sets.split(",").filter(Boolean);
   return groupByPerson(userIds, rows);
 }
 
 export const readSpells = async (executor, userIds) =>
-  groupByPerson(userIds, await spellRows(executor, { ids: JSON.stringify(userIds) }));
+  groupByPerson(userIds, await spellRows(executor, userIds));
 
-const idsOf = (people) => JSON.stringify(people.map(({ id }) => id));
+const idsOf = (people) => people.map(({ id }) => id);
 
 /** Replaces what `readStretches` gave for `since` with each person's `stretches`. */
 export async function saveStretches(tx, people, since) {
-  await deleteStretches(tx, { ids: idsOf(people), since });
+  await deleteStretches(tx, idsOf(people), { since });
   const rows = people.flatMap(({ id, stretches }) =>
     stretches.map((stretch) => ({ userId: id, ...stretch, sets: stretch.sets.join() })),
   );
@@ -61,7 +53,7 @@ export async function saveStretches(tx, people, since) {
 }
 
 export async function saveSpells(tx, people) {
-  await deleteSpells(tx, { ids: idsOf(people) });
+  await deleteSpells(tx, idsOf(people));
   const rows = people.flatMap(({ id, spells }) =>
     spells.map((spell) => ({ userId: id, ...spell })),
   );

@@ -1,14 +1,12 @@
-// What held for a person on each date of a range, read with one query.
-import { among } from "../db/among.js";
-import { prepare } from "../db/executor.js";
-import { SITE_SETTINGS } from "../sites/sites.js";
+// What held for a person on each date of a range.
+import { prepareAmong } from "../db/among.js";
+import { readSitesById } from "../sites/sites.js";
 import { ALWAYS, holds, POSTING_FIELDS } from "./stretches.js";
 
-const selectRows = (db, { from, to }) =>
+const rowsOfPeople = prepareAmong((db, among, { from, to }) =>
   db
     .selectFrom("users")
     .innerJoin("postings", "postings.userId", "users.id")
-    .innerJoin("sites", "sites.id", "postings.siteId")
     .leftJoin("spells", (join) =>
       join
         .onRef("spells.userId", "=", "users.id")
@@ -16,26 +14,11 @@ const selectRows = (db, { from, to }) =>
         .on("spells.from", "<=", to),
     )
     .select(["postings.userId", "createdOn", "postings.from", "postings.to", "isOperator"])
-    .select(POSTING_FIELDS.map((field) => `postings.${field}`))
-    .select(["sites.name", ...SITE_SETTINGS, "spells.from as joined", "spells.to as left"])
+    .select([...POSTING_FIELDS, "spells.from as joined", "spells.to as left"])
+    .where(among("users.id"))
     .where("postings.to", ">=", from)
-    .where("postings.from", "<=", to);
-
-const rowsOfPerson = prepare((db, $) => selectRows(db, $).where("users.id", "=", $.userId));
-const rowsOfPeople = prepare((db, $) => selectRows(db, $).where(among(db, "users.id", $.ids)));
-const rowsOfTeam = prepare((db, $) => selectRows(db, $).where("supervisorId", "=", $.supervisorId));
-
-const toSite = (row) => ({
-  id: row.siteId,
-  name: row.name,
-  timeZone: row.timeZone,
-  closingTime: row.closingTime,
-  lat: row.lat,
-  lng: row.lng,
-  radiusM: row.radiusM,
-  officerId: row.officerId,
-  resolveDays: row.resolveDays,
-});
+    .where("postings.from", "<=", to),
+);
 
 const weekdaysOf = (weeklyOff) =>
   weeklyOff === null ? null : weeklyOff.split(",").filter(Boolean);
@@ -68,6 +51,11 @@ class Timeline {
     return this.#parts.find((part) => holds(part, date)).posting;
   }
 
+  /** Each posting that meets the range, some more than once. */
+  get postings() {
+    return this.#parts.map(({ posting }) => posting);
+  }
+
   /** Whether the date was spent employed, as an operator. */
   employedOn(date) {
     this.#check(date);
@@ -75,31 +63,21 @@ class Timeline {
   }
 }
 
-function toTimelines(rows, range) {
+/** The timelines of these people, by id. */
+export async function readTimelines(executor, userIds, { from, to }) {
+  const range = { from, to };
+  const rows = await rowsOfPeople(executor, userIds, range);
+  const sites = await readSitesById(executor, [...new Set(rows.map(({ siteId }) => siteId))]);
   const timelines = new Map();
-  const sites = new Map();
   for (const row of rows) {
     if (!timelines.has(row.userId)) timelines.set(row.userId, new Timeline(range, row.createdOn));
-    if (!sites.has(row.siteId)) sites.set(row.siteId, toSite(row));
     timelines.get(row.userId).include(row, sites.get(row.siteId));
   }
   return timelines;
 }
 
-export async function readTimeline(executor, userId, { from, to }) {
-  return toTimelines(await rowsOfPerson(executor, { userId, from, to }), { from, to }).get(userId);
-}
-
-/** The timelines, by id, of all whose supervisor this is now, whatever their role or state. */
-export async function readTeamTimelines(executor, supervisorId, { from, to }) {
-  return toTimelines(await rowsOfTeam(executor, { supervisorId, from, to }), { from, to });
-}
-
-/** The timelines of these people, by id. */
-export async function readTimelines(executor, userIds, { from, to }) {
-  const rows = await rowsOfPeople(executor, { ids: JSON.stringify(userIds), from, to });
-  return toTimelines(rows, { from, to });
-}
+export const readTimeline = async (executor, userId, range) =>
+  (await readTimelines(executor, [userId], range)).get(userId);
 
 /** The timeline of someone who may not be saved yet. */
 export function timelineOf({ stretches, spells, createdOn }, sitesById) {

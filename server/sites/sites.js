@@ -1,5 +1,6 @@
 // A site is `{id, name, timeZone, closingTime, lat, lng, radiusM, officerId, resolveDays}`.
 // Without a boundary, `lat` and `lng` are null.
+import { prepareAmong } from "../db/among.js";
 import { prepareInsert } from "../db/batches.js";
 import { prepare, prepareOne } from "../db/executor.js";
 import { newId } from "../db/ids.js";
@@ -16,7 +17,7 @@ export const SITE_DEFAULTS = {
   resolveDays: 7,
 };
 
-export const SITE_SETTINGS = ["timeZone", ...Object.keys(SITE_DEFAULTS)];
+const SITE_SETTINGS = ["timeZone", ...Object.keys(SITE_DEFAULTS)];
 
 // A doubled or no-break space must not make a look-alike site with other hours.
 const tidy = (name) => name.trim().replace(/\s+/g, " ");
@@ -45,8 +46,13 @@ const siteByKey = prepareOne((db, $) => selectSites(db).where("nameKey", "=", $.
 
 export const listSites = prepare((db) => selectSites(db).orderBy("nameKey"));
 
-export const readSitesById = async (executor) =>
-  new Map((await listSites(executor)).map((site) => [site.id, site]));
+const sitesAmong = prepareAmong((db, among) => selectSites(db).where(among("id")));
+
+/** All sites by id, or those of `ids`. */
+export async function readSitesById(executor, ids) {
+  const sites = await (ids ? sitesAmong(executor, ids) : listSites(executor));
+  return new Map(sites.map((site) => [site.id, site]));
+}
 
 export const findSite = (executor, name) => siteByKey(executor, { nameKey: siteKey(name) });
 

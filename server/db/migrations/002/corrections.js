@@ -17,7 +17,7 @@ export const addCorrections = (tx, dialect) =>
       reason text NOT NULL
     )`,
     `CREATE INDEX corrections_by_date ON corrections ("userId", date, "lastDate")`,
-    `CREATE INDEX corrections_by_user ON corrections ("userId", id)`,
+    `CREATE INDEX corrections_by_user ON corrections ("userId", id, status)`,
     `CREATE INDEX corrections_by_author ON corrections ("createdBy", "createdAt")`,
     `CREATE INDEX pending_by_user ON corrections ("userId", id) WHERE status = 'PENDING'`,
 
