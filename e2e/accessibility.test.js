@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import axe from "axe-core";
+import { accepted } from "../server/testing/client.js";
 import { SMALLEST } from "./support/phone.js";
 import { describeInChromium } from "./support/suite.js";
 import { tour, TOURS } from "./support/tour.js";
@@ -44,6 +45,19 @@ describeInChromium("Accessibility in Chromium", (app) => {
       assert.deepEqual(faults, []);
     });
   }
+
+  test("a phone's browser zoomed to 200% can check in and update a complaint", async (t) => {
+    const { operator, supervisor } = await app.addTeam();
+    const zoomed = { viewport: { width: 180, height: 320 } };
+    const phone = await app.signedIn(t, operator, zoomed);
+    await phone.punch("Check in");
+    await phone.punch("Check out");
+    await phone.see(/^Checked out/);
+    await accepted(app.api.file(operator));
+    const desk = await app.signedIn(t, supervisor, zoomed);
+    await desk.updateFirstCard("In Progress");
+    await desk.see("Status changed to In Progress");
+  });
 
   test("a wide window keeps the app to a centred column", async (t) => {
     const { operator } = await app.addTeam();

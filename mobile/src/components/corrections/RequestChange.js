@@ -8,6 +8,7 @@ import { formatMinutes } from "../../utils/format";
 import { punchedPeriod } from "../../utils/periodEntry";
 import { labelOf, t } from "../../utils/text";
 import Periods from "../days/Periods";
+import { useShareOfRow } from "../ui/useShareOfRow";
 import CountedAs from "./CountedAs";
 
 function askedOf({ kind, periods, date, lastDate }) {
@@ -30,6 +31,7 @@ function differenceText(before, after) {
 /** What was recorded on `day` beside what is asked, and what approving would do to its hours. */
 export default function RequestChange({ day, correction }) {
   const { status, kind, date, lastDate } = correction;
+  const half = useShareOfRow(120);
   const punched = punchedPeriod(day);
   const canPreview = status === CORRECTION_STATUS.PENDING && CORRECTION_KINDS.includes(kind);
   const next = canPreview ? previewDay(day, correction) : null;
@@ -51,8 +53,8 @@ export default function RequestChange({ day, correction }) {
   return (
     <View style={styles.table}>
       <View style={styles.row}>
-        {cell("request.recorded", styles.half, recorded)}
-        {cell("request.asked", styles.half, askedOf(correction))}
+        {cell("request.recorded", half, recorded)}
+        {cell("request.asked", half, askedOf(correction))}
       </View>
       {day.mark && cell("request.countsNow", styles.lower, <CountedAs count={day} />)}
       {next && cell("request.ifApproved", styles.lower, <CountedAs count={next} />, difference)}
@@ -65,8 +67,7 @@ export default function RequestChange({ day, correction }) {
 
 const styles = StyleSheet.create({
   table: { borderColor: palette.border, borderRadius: corners.listCard, borderWidth: 1 },
-  row: { flexDirection: "row" },
+  row: { flexDirection: "row", flexWrap: "wrap" },
   cell: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
-  half: { flex: 1 },
   lower: { borderTopColor: palette.border, borderTopWidth: 1 },
 });

@@ -43,7 +43,7 @@ export default function PeriodStepper({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: "center", flexDirection: "row", gap: space.sm },
-  words: { flex: 1 },
+  row: { alignItems: "center", flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  words: { flexBasis: 96, flexGrow: 1 },
   large: { fontSize: 28 },
 });

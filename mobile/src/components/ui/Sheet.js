@@ -22,6 +22,9 @@ import { useLeaveOnSuccess } from "./useLeaveOnSuccess";
 // With large text, the notes alone could push the buttons off the screen.
 const NOTES_SHARE = 0.4;
 
+// In a browser that is zoomed in this far, a fixed footer would leave room for nothing else.
+const CRAMPED_WIDTH = 240;
+
 // Leaving does not call back a request that is already on its way, so it is no "Cancel".
 const isUnsettled = (submission) => [PHASE.SLOW, PHASE.UNKNOWN].includes(submission?.phase);
 
@@ -42,7 +45,7 @@ export default function Sheet({
   scroller,
   children,
 }) {
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const sheet = useRef(null);
@@ -55,6 +58,28 @@ export default function Sheet({
     hideToast();
     if (Platform.OS === "web") sheet.current.focus();
   }, []);
+
+  const isCramped = width < CRAMPED_WIDTH;
+  const footer = (
+    <View style={[styles.footer, isCramped && styles.scrolledFooter]}>
+      <ScrollView style={{ maxHeight: height * NOTES_SHARE }} contentContainerStyle={styles.notes}>
+        {submission && <OfflineNotice />}
+        {submission && <SubmissionStatus submission={submission} />}
+        {notes}
+      </ScrollView>
+      <View style={surfaces.buttonRow}>
+        <Button
+          label={closeLabel ?? t(isUnsettled(submission) ? "common.close" : "common.cancel")}
+          look="quiet"
+          disabled={held}
+          onPress={close}
+          style={styles.cancel}
+        />
+        {secondAction && <Button {...secondAction} style={styles.action} />}
+        {action && <Button busy={submission?.busy} {...action} style={styles.action} />}
+      </View>
+    </View>
+  );
 
   return (
     <KeyboardSafeView style={styles.scrim}>
@@ -81,28 +106,11 @@ export default function Sheet({
             {title}
           </Text>
         </View>
-        <Scroller {...scroller}>{children}</Scroller>
-        <View style={styles.footer}>
-          <ScrollView
-            style={{ maxHeight: height * NOTES_SHARE }}
-            contentContainerStyle={styles.notes}
-          >
-            {submission && <OfflineNotice />}
-            {submission && <SubmissionStatus submission={submission} />}
-            {notes}
-          </ScrollView>
-          <View style={surfaces.buttonRow}>
-            <Button
-              label={closeLabel ?? t(isUnsettled(submission) ? "common.close" : "common.cancel")}
-              look="quiet"
-              disabled={held}
-              onPress={close}
-              style={styles.cancel}
-            />
-            {secondAction && <Button {...secondAction} style={styles.action} />}
-            {action && <Button busy={submission?.busy} {...action} style={styles.action} />}
-          </View>
-        </View>
+        <Scroller {...scroller}>
+          {children}
+          {isCramped && footer}
+        </Scroller>
+        {!isCramped && footer}
       </View>
     </KeyboardSafeView>
   );
@@ -144,6 +152,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingTop: space.sm,
   },
+  scrolledFooter: { paddingHorizontal: 0 },
   notes: { gap: space.sm },
   cancel: { flexGrow: 1, flexShrink: 1 },
   action: { flexGrow: 3, flexShrink: 1 },
