@@ -33,9 +33,10 @@ describeInChromium("Attendance in Chromium", (app) => {
   test("Leaving now asks for a correction at the server's time, and makes no punch", async (t) => {
     const { operator } = await app.addTeam();
     const date = await missCheckOut(app.db, operator);
-    const phone = await app.signedIn(t, operator);
+    const phone = await app.signedIn(t, operator, { timezoneId: "Asia/Kathmandu" });
     // An earlier draft gives way to the time of leaving, which then outlasts Cancel.
     await phone.tap("Add the time you left");
+    await phone.dialog.getByText(/^Times are on the site's clock/).waitFor();
     await phone.fill({ Ended: "23:00" });
     await phone.tap("Cancel");
     await phone.tap("Check in");
@@ -54,6 +55,35 @@ describeInChromium("Attendance in Chromium", (app) => {
     assert.equal(request.postDataJSON().periods[0].to, (await answer.json()).localNow);
     await phone.seeNo(/has no check-out/);
     await phone.see("Not Started");
+  });
+
+  test("a declined request is in sight with its remark, until it is asked again", async (t) => {
+    const { operator, supervisor } = await app.addTeam();
+    const leave = { date: await missCheckOut(app.db, operator), kind: "LEAVE", reason: "Unwell" };
+    const request = await accepted(app.api.correct(operator, leave));
+    await accepted(
+      app.api.decide(supervisor, request, { status: "DECLINED", remark: "Stocktake" }),
+    );
+    const phone = await app.signedIn(t, operator, { viewport: { width: 360, height: 640 } });
+    await phone.see(/Request declined/);
+    assert.ok(await phone.isInSight(phone.text("Test Supervisor: Stocktake")));
+
+    await accepted(app.api.correct(operator, leave));
+    await phone.tap("Refresh");
+    await phone.seeNo(/Request declined/);
+  });
+
+  test("on a slow signal Refresh shows that it is busy, and asks once", async (t) => {
+    const phone = await app.signedIn(t, (await app.addTeam()).operator);
+    await phone.see("Not Started");
+    const held = [];
+    await phone.page.route("**/attendance/today", (route) => held.push(route));
+    await phone.tap("Refresh");
+    await phone.tap("Refresh");
+    assert.equal(await phone.button("Refresh").getAttribute("aria-busy"), "true");
+    assert.equal(held.length, 1);
+    await held[0].continue();
+    await phone.button("Refresh").and(phone.page.locator("[aria-busy=false]")).waitFor();
   });
 
   test("a corrected day shows what counts, not its punches' total", async (t) => {

@@ -147,6 +147,8 @@ describeInChromium("Grievances in Chromium", (app) => {
     await phone.seeNo("Unread");
     assert.ok(await phone.isInSight(phone.radio("Resolved")));
     assert.ok(await phone.isInSight(phone.text("The line leader asked me to stay")));
+    await phone.choose("Resolved");
+    assert.ok(await phone.isInSight(phone.field("Remark")));
   });
 
   test("at 360x640 the first card stays in sight under every notice and the search", async (t) => {

@@ -11,6 +11,7 @@ import { useViewer } from "../components/days/useViewer";
 import Field from "../components/ui/Field";
 import NotLoaded from "../components/ui/NotLoaded";
 import Sheet from "../components/ui/Sheet";
+import SiteClockNote from "../components/ui/SiteClockNote";
 import StaleNotice from "../components/ui/StaleNotice";
 import TextField from "../components/ui/TextField";
 import { textStyles } from "../constants/textStyles";
@@ -86,6 +87,7 @@ export default function RequestDialog({ route: { params } }) {
       )}
       {day && online && <StaleNotice fetchedAt={fetchedAt} error={error} onRetry={refresh} />}
       {day && <RequestChange day={day} correction={correction} />}
+      {day && <SiteClockNote {...day.checkIn} timeZone={day.timeZone} />}
       <Field label={t("correct.reason")}>
         <Text style={textStyles.body}>{correction.reason}</Text>
       </Field>

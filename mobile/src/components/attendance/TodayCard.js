@@ -8,6 +8,7 @@ import { textStyles } from "../../constants/textStyles";
 import { useOnline } from "../../store/connection";
 import { formatClock, formatLocalAt, formatLongDay, formatShift } from "../../utils/format";
 import { t } from "../../utils/text";
+import RefusedRequest from "../corrections/RefusedRequest";
 import Button from "../ui/Button";
 import EnumPill from "../ui/EnumPill";
 import Notice from "../ui/Notice";
@@ -30,7 +31,12 @@ export default function TodayCard({ day, onPunch }) {
   const nextKind = KINDS.find((kind) => PUNCH[kind].from === state);
   const tight = useIsShortWindow();
   const buttonFirst = tight && Boolean(nextKind);
-  const missed = missedCheckOut && <MissedCheckOut date={missedCheckOut} />;
+  const earlierDays = (
+    <>
+      <RefusedRequest today={day.date} />
+      {missedCheckOut && <MissedCheckOut date={missedCheckOut} />}
+    </>
+  );
 
   return (
     <View style={[surfaces.card, tight && surfaces.tight]}>
@@ -51,7 +57,7 @@ export default function TodayCard({ day, onPunch }) {
       {!buttonFirst && <PunchTimes day={day} />}
       <TimeWorked day={day} />
       {state === DAY_STATE.CLOSED && <Notice look="locked" text={t("punch.refused.CLOSED")} />}
-      {!nextKind && missed}
+      {!nextKind && earlierDays}
 
       <View style={surfaces.buttonRow}>
         {(nextKind ? [nextKind] : KINDS).map((kind) => (
@@ -69,7 +75,7 @@ export default function TodayCard({ day, onPunch }) {
       {nextKind && !online && (
         <Text style={textStyles.secondary}>{t("today.needsConnection")}</Text>
       )}
-      {nextKind && missed}
+      {nextKind && earlierDays}
       {buttonFirst && <PunchTimes day={day} />}
 
       {nextKind && <Text style={textStyles.caption}>{closingText(day)}</Text>}

@@ -33,7 +33,7 @@ export default function ComplaintList({ list, search = "", above, lead, ...page 
 
   function onRefresh() {
     setRefreshes(refreshes + 1);
-    pull.onRefresh();
+    return pull.onRefresh();
   }
 
   return (

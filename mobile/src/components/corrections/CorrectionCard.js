@@ -4,17 +4,16 @@ import { StyleSheet, Text } from "react-native";
 import { space } from "../../constants/metrics";
 import { surfaces } from "../../constants/surfaces";
 import { textStyles } from "../../constants/textStyles";
-import { t } from "../../utils/text";
 import Periods from "../days/Periods";
 import Tappable from "../ui/Tappable";
-import CorrectionHistory, { nameIn } from "./CorrectionHistory";
+import CorrectionHistory, { remarkOn } from "./CorrectionHistory";
 import CorrectionSummary from "./CorrectionSummary";
 
 /** Opens its request. It ends with the latest remark, or `inFull` with the whole history. */
 export default function CorrectionCard({ correction, showPerson = false, inFull = false }) {
   const { navigate } = useNavigation();
   const { date, periods, reason, history } = correction;
-  const latest = history.at(-1);
+  const remark = remarkOn(correction);
 
   return (
     <Tappable
@@ -28,11 +27,7 @@ export default function CorrectionCard({ correction, showPerson = false, inFull 
         {reason}
       </Text>
       {inFull && <CorrectionHistory history={history} />}
-      {!inFull && latest.remark && (
-        <Text style={textStyles.body}>
-          {t("request.remarkBy", { name: nameIn(latest), remark: latest.remark })}
-        </Text>
-      )}
+      {!inFull && remark && <Text style={textStyles.body}>{remark}</Text>}
     </Tappable>
   );
 }

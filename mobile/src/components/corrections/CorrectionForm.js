@@ -13,6 +13,7 @@ import PillRow from "../days/PillRow";
 import { useViewer } from "../days/useViewer";
 import Notice from "../ui/Notice";
 import Sheet from "../ui/Sheet";
+import SiteClockNote from "../ui/SiteClockNote";
 import CountedAs from "./CountedAs";
 import LeaveFields from "./LeaveFields";
 import PeriodFields from "./PeriodFields";
@@ -79,6 +80,7 @@ export default function CorrectionForm({ day, kind, leavingAt }) {
                 : t("day.noPunches")}
             </Text>
           )}
+          {!isLeave && <SiteClockNote {...day.checkIn} timeZone={day.timeZone} />}
         </View>
       )}
       {kind === CORRECTION_KIND.WORKED && <PeriodFields day={day} {...form.field("periods")} />}

@@ -6,7 +6,13 @@ import { lookOf } from "../../constants/statusLooks";
 import { labelOf, t } from "../../utils/text";
 import HistoryEntry from "../complaints/HistoryEntry";
 
-export const nameIn = ({ byName }) => byName ?? t("request.administrator");
+const nameIn = ({ byName }) => byName ?? t("request.administrator");
+
+/** The remark on a correction's latest step, with who made it; null if it has none. */
+export function remarkOn({ history }) {
+  const latest = history.at(-1);
+  return latest.remark && t("request.remarkBy", { name: nameIn(latest), remark: latest.remark });
+}
 
 function titleOf({ status, afterPunch }) {
   if (afterPunch) return t("request.undoneByPunch");

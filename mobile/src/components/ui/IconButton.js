@@ -1,19 +1,31 @@
-import { StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { corners, TOUCH_TARGET } from "../../constants/metrics";
 import { palette } from "../../constants/palette";
 import Icon from "./Icon";
 import Tappable from "./Tappable";
 
-export default function IconButton({ label, icon, bare = false, disabled = false, ...tappable }) {
+export default function IconButton({
+  label,
+  icon,
+  bare = false,
+  busy = false,
+  disabled = false,
+  ...tappable
+}) {
   return (
     <Tappable
       aria-label={label}
+      aria-busy={busy}
       disabled={disabled}
       style={[styles.target, !bare && styles.square, disabled && styles.disabled]}
       {...tappable}
     >
-      <Icon name={icon} color={bare ? palette.muted : palette.navy} size={22} />
+      {busy ? (
+        <ActivityIndicator color={palette.navy} aria-hidden />
+      ) : (
+        <Icon name={icon} color={bare ? palette.muted : palette.navy} size={22} />
+      )}
     </Tappable>
   );
 }

@@ -8,6 +8,7 @@ import { t } from "../../utils/text";
 import LeftSubmissions from "../submissions/LeftSubmissions";
 import IconButton from "./IconButton";
 import KeyboardSafeView from "./KeyboardSafeView";
+import RefreshButton from "./RefreshButton";
 
 // The header never scrolls away, and shares its row with up to three buttons.
 const HEADER_SCALE = 1.4;
@@ -38,9 +39,7 @@ export default function Page({ tag, title, onBack, onRefresh, action, menu, abov
           </Text>
         </View>
         {action && <IconButton {...action} />}
-        {onRefresh && Platform.OS === "web" && (
-          <IconButton label={t("common.refresh")} icon="refresh" onPress={onRefresh} />
-        )}
+        {onRefresh && Platform.OS === "web" && <RefreshButton onRefresh={onRefresh} />}
         {menu}
       </View>
       <View role="main" style={[styles.body, !aboveTabs && { paddingBottom: insets.bottom }]}>
@@ -59,11 +58,12 @@ const styles = StyleSheet.create({
     borderBottomColor: palette.border,
     borderBottomWidth: 1,
     flexDirection: "row",
+    flexWrap: "wrap",
     gap: space.sm,
     paddingBottom: space.md,
     paddingHorizontal: space.gutter,
   },
-  titles: { alignItems: "flex-start", flex: 1, gap: 2 },
+  titles: { alignItems: "flex-start", flexBasis: 96, flexGrow: 1, gap: 2 },
   title: { maxWidth: "100%" },
   tag: {
     backgroundColor: palette.tint,

@@ -24,12 +24,11 @@ const MAY_BE_LEAVING_MS = 20 * HOUR_MS;
 export default function WorkdayScreen({ navigation }) {
   const user = useSession((state) => state.user);
   const workday = useResource(today);
-  const { data: day, fetchedAt, error, loading } = workday;
+  const { data: day, fetchedAt, error } = workday;
   const turningOver = useDayTurnover(workday);
   // The recent days are drawn after the first frame, which shows today sooner.
   const drawnDate = useDeferredValue(day?.date, null);
   const [pulled, setPulled] = useState(false);
-  if (pulled && !loading) setPulled(false);
 
   useEffect(() => {
     takeInterruptedCapture().then((capture) => {
@@ -37,10 +36,11 @@ export default function WorkdayScreen({ navigation }) {
     });
   }, [navigation]);
 
-  function onRefresh() {
-    refreshProfile();
-    markStale(TOPIC.DAYS, TOPIC.CORRECTIONS);
+  async function onRefresh() {
     setPulled(true);
+    refreshProfile();
+    await markStale(TOPIC.DAYS, TOPIC.CORRECTIONS);
+    setPulled(false);
   }
 
   function startPunch(kind) {

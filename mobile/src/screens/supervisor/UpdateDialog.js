@@ -1,4 +1,5 @@
 import { isResolved, REMARK_MAX } from "@oag/rules";
+import { useRef } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import ComplaintSummary from "../../components/complaints/ComplaintSummary";
@@ -47,6 +48,13 @@ export default function UpdateDialog({ route }) {
     isUntouched && complaint && newestMessageOf(complaint),
   );
 
+  const remarkField = useRef(null);
+  function choose(chosen) {
+    update.change({ status: chosen });
+    // The remark that it needs may be out of sight.
+    if (isResolved(chosen) && !update.remark) remarkField.current.focus();
+  }
+
   const decision = (
     <>
       <View style={styles.choice} {...part}>
@@ -58,11 +66,12 @@ export default function UpdateDialog({ route }) {
             options={choices.map(optionOf)}
             value={status}
             disabled={busy}
-            onChoose={(chosen) => update.change({ status: chosen })}
+            onChoose={choose}
           />
         </Field>
       </View>
       <TextField
+        ref={remarkField}
         label={t("update.remark")}
         icon="chatbox-outline"
         placeholder={t(isResolved(status) ? "update.resolvedPrompt" : "common.optional")}

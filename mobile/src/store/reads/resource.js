@@ -18,9 +18,8 @@ const watched = new Map();
 
 /** Refreshes what is on screen about these topics. The rest is refreshed when it is next shown. */
 export function markStale(...topics) {
-  for (const { staleOn, refresh } of watched.values()) {
-    if (staleOn.some((topic) => topics.includes(topic))) refresh();
-  }
+  const isStale = ({ staleOn }) => staleOn.some((topic) => topics.includes(topic));
+  return Promise.all([...watched.values()].filter(isStale).map(({ refresh }) => refresh()));
 }
 
 const setRequest = (key, request) =>
