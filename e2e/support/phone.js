@@ -65,6 +65,8 @@ export async function openPhone(browser, url, options = {}) {
       await locator.click({ trial: true });
       const { x, y, width, height } = await locator.boundingBox();
       const tap = () => page.mouse.click(x + width / 2, y + height / 2);
+      // The last tap's timer must run out first, since the stopped clock could not cancel it.
+      await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 400)));
       await page.clock.install();
       await page.clock.pauseAt(Date.now() + 2000);
       await tap();
