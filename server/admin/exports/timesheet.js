@@ -20,7 +20,7 @@ export const LETTER = {
 };
 
 const WHO_COLUMNS = ["employeeCode", "name", "department", "site"];
-const TOTAL_COLUMNS = Object.keys(totalsOf([]));
+export const TOTAL_COLUMNS = Object.keys(totalsOf([]));
 
 export const summaryColumns = (dates) => [
   ...WHO_COLUMNS,

@@ -74,6 +74,8 @@ const NEW_INDEXES_AND_TABLES = [
   `CREATE UNIQUE INDEX complaints_by_reference ON complaints (reference)`,
   `CREATE INDEX due_by_supervisor ON complaints ("supervisorId", "dueAt")
     WHERE "resolvedAt" IS NULL`,
+  `CREATE INDEX unresolved_by_operator ON complaints ("operatorId", "createdAt", id, "dueAt")
+    WHERE "resolvedAt" IS NULL`,
   `CREATE INDEX unread_by_operator ON complaints ("operatorId", "createdAt", id)
     WHERE "operatorNewsAt" IS NOT NULL`,
   `CREATE INDEX unread_by_supervisor ON complaints ("supervisorId", "createdAt", id)
@@ -142,6 +144,7 @@ export async function upgradeComplaints(tx, dialect) {
   await moveKeys(tx);
   await runAll(tx, [
     `DROP INDEX complaints_by_key`,
+    `DROP INDEX unresolved_by_operator`,
     `ALTER TABLE complaints DROP COLUMN "idempotencyKey"`,
     ...NEW_COLUMNS.map((column) => `ALTER TABLE complaints ADD COLUMN ${column}`),
   ]);
