@@ -27,6 +27,8 @@ const FOR_WRITES = {
     "secure_delete = ON",
   ],
 };
+// Room for the accounts and sessions of a large workforce, which every request reads.
+const FOR_READS = { pragmas: ["query_only = ON"], cacheKib: 16 * 1024 };
 // A table that others refer to can be rebuilt only while foreign keys are off.
 const FOR_RESHAPING = { pragmas: [...DURABLE, "foreign_keys = OFF"], cacheKib: 64 * 1024 };
 
@@ -106,7 +108,7 @@ async function reshape(file, waitMs, work) {
 
 export function connectSqlite(file, waitMs) {
   // With a write-ahead log a reader waits only while another program opens or repairs the file.
-  const openReader = () => openConnection(file, { timeout: waitMs, pragmas: ["query_only = ON"] });
+  const openReader = () => openConnection(file, { ...FOR_READS, timeout: waitMs });
   let identity = identityOf(file);
   let reader = openReader();
   const writer = createWriter(file, FOR_WRITES, requireUnchanged);
