@@ -1,10 +1,11 @@
 import { Platform } from "react-native";
 
-import { device, setAppState } from "./fakes/device";
+import { device } from "./fakes/device";
 import { cameraResult } from "./fakes/imagePicker";
 import { standIn } from "./standIns/api";
 import {
   addTeam,
+  comeToFront,
   DAY,
   fromMenu,
   launch,
@@ -101,7 +102,7 @@ if (Platform.OS === "android") {
 
     test("after only the Activity was destroyed", async () => {
       await openCameraForGood();
-      setAppState("active");
+      await comeToFront();
       await rebuildScreens();
       see(RESTARTED);
       expect(device.cameraIsOpen).toBe(true);
