@@ -13,7 +13,7 @@ const TYPED_PASSWORD_MAX = 1024;
 /** Two keyboards can encode the same password differently. */
 export const normalisePassword = (password) => password.normalize("NFKC");
 
-export const employeeCodeProblem = (code) =>
+const employeeCodeProblem = (code) =>
   textProblem(code, { field: "employeeCode", max: EMPLOYEE_CODE_MAX });
 
 /** For a password that is being checked rather than chosen. */

@@ -1,7 +1,7 @@
 // Shifts, and where a punch was made. A "clock time" is HH:MM text on the site's clock.
 import { message } from "./text/say.js";
 
-export const SHIFT_HOURS = { min: 1, max: 16 };
+const SHIFT_HOURS = { min: 1, max: 16 };
 
 const MINUTES_A_DAY = 24 * 60;
 const EARTH_RADIUS_M = 6_371_008.8;

@@ -49,8 +49,6 @@ export const formatLocalAt = (localAt) =>
 /** An instant on the phone's clock, as a `localAt`. */
 export const onPhoneClock = (instant) => formatISO(new Date(instant)).slice(0, 16);
 
-export const formatTime = (instant) => formatClock(onPhoneClock(instant));
-
 export const formatDateTime = (instant) => formatLocalAt(onPhoneClock(instant));
 
 export const NO_TIME = "--:--";

@@ -16,7 +16,7 @@ const entryOf = ({ from, to }) => ({
   overnight: Boolean(to) && to.slice(0, 10) > from.slice(0, 10),
 });
 
-export const periodOf = ({ date, from, to, overnight }) => ({
+const periodOf = ({ date, from, to, overnight }) => ({
   from: from && `${date}T${from}`,
   to: to && `${overnight ? shiftDay(date, 1) : date}T${to}`,
 });
