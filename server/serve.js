@@ -9,6 +9,8 @@ import { buildApp } from "./http/app.js";
 // Someone is watching a spinner, so a request gives up on a lock sooner than a command does.
 const REQUEST_WAIT_MS = 4000;
 const SHUTDOWN_GRACE_MS = 15_000;
+// Node's 511 are a second or two of a shift change. Past them a phone waits ever longer to try again.
+const WAITING_CONNECTIONS_MAX = 4096;
 
 const FIRST_ACCOUNTS = `There are no accounts yet. Add the first two from another terminal, in this folder:
 
@@ -20,7 +22,7 @@ In a checkout, write "npm run admin --" in place of "oag". Each command prints t
 async function listen(app, { host, port }) {
   await app.ready();
   try {
-    await app.listen({ host, port });
+    await app.listen({ host, port, backlog: WAITING_CONNECTIONS_MAX });
   } catch (error) {
     throw new PlainError(
       error.code === "EADDRINUSE"

@@ -1,6 +1,6 @@
 import { chmodSync, existsSync, mkdirSync, readdirSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { sql } from "kysely";
+import { SelectQueryNode, sql } from "kysely";
 import { PlainError } from "../errors.js";
 import { createWriteQueue } from "./groupCommit.js";
 import { databaseChanged, READ_VERSION, requireCurrentFormat } from "./migrate.js";
@@ -26,9 +26,9 @@ const FOR_WRITES = {
     // A removed photo would otherwise stay in the file's free pages, and in each backup of it.
     "secure_delete = ON",
   ],
+  // Room for the accounts and sessions of a large workforce, which every request reads.
+  cacheKib: 16 * 1024,
 };
-// Room for the accounts and sessions of a large workforce, which every request reads.
-const FOR_READS = { pragmas: ["query_only = ON"], cacheKib: 16 * 1024 };
 // A table that others refer to can be rebuilt only while foreign keys are off.
 const FOR_RESHAPING = { pragmas: [...DURABLE, "foreign_keys = OFF"], cacheKib: 64 * 1024 };
 
@@ -67,6 +67,7 @@ function createWriter(file, options, check) {
   return {
     executor: executorOn(() => connection),
     run: (text) => connection.run(text),
+    ifIdle: () => (connection?.handle.inTransaction ? undefined : connection),
     inTransaction: () => connection.handle.inTransaction,
     close() {
       connection?.handle.close();
@@ -108,11 +109,14 @@ async function reshape(file, waitMs, work) {
 
 export function connectSqlite(file, waitMs) {
   // With a write-ahead log a reader waits only while another program opens or repairs the file.
-  const openReader = () => openConnection(file, { ...FOR_READS, timeout: waitMs });
+  const openReader = () => openConnection(file, { timeout: waitMs, pragmas: ["query_only = ON"] });
   let identity = identityOf(file);
   let reader = openReader();
   const writer = createWriter(file, FOR_WRITES, requireUnchanged);
   const queue = createWriteQueue(writer, waitMs);
+
+  // A commit empties the page cache of every connection but its own, so that one reads when it can.
+  const readerFor = ({ query }) => (SelectQueryNode.is(query) && writer.ifIdle()) || reader;
 
   function requireUnchanged() {
     if (identityOf(file) !== identity) throw databaseChanged();
@@ -136,7 +140,7 @@ export function connectSqlite(file, waitMs) {
   return {
     dialect: "sqlite",
     location: file,
-    read: executorOn(() => reader),
+    read: executorOn(readerFor),
     write: queue.write,
     writeFor: (_subject, work) => queue.write(work),
     reshape: (work) => reshape(file, waitMs, work),

@@ -67,5 +67,6 @@ export function openConnection(file, { timeout, pragmas = [], cacheKib = CACHE_K
   };
 }
 
-/** A Kysely instance on whichever connection `current()` gives. */
-export const executorOn = (current) => createExecutor(DIALECT, (query) => current().execute(query));
+/** A Kysely instance on whichever connection `connectionFor(query)` gives. */
+export const executorOn = (connectionFor) =>
+  createExecutor(DIALECT, (query) => connectionFor(query).execute(query));
