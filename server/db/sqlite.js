@@ -27,7 +27,7 @@ const FOR_WRITES = {
     "secure_delete = ON",
   ],
   // Room for the accounts and sessions of a large workforce, which every request reads.
-  cacheKib: 16 * 1024,
+  cacheKib: 8 * 1024,
 };
 // A table that others refer to can be rebuilt only while foreign keys are off.
 const FOR_RESHAPING = { pragmas: [...DURABLE, "foreign_keys = OFF"], cacheKib: 64 * 1024 };
