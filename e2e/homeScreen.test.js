@@ -43,6 +43,8 @@ async function release({ webAppDir }, title) {
   await finishWebApp(webAppDir);
 }
 
+const visiting = ({ url }) => ({ url, serviceWorkers: "allow" });
+
 const untilKept = ({ page }, language) =>
   page.waitForFunction(
     (name) => navigator.serviceWorker.controller?.scriptURL.endsWith(name),
@@ -66,7 +68,7 @@ async function restartWithoutServer(site, { context, page }) {
 describeInChromium("The browser app as a phone's only app", (app) => {
   test("a first visit is at most 400 KB, without other languages, and can be installed", async (t) => {
     const site = await startSite(t);
-    const phone = await app.open(t, { url: site.url });
+    const phone = await app.open(t, visiting(site));
     await phone.button("Sign in").waitFor();
     await untilKept(phone, "en");
     t.diagnostic(`${site.bytesSent()} bytes`);
@@ -84,14 +86,14 @@ describeInChromium("The browser app as a phone's only app", (app) => {
 
   test("a first visit in Tamil is at most 400 KB too, even with gzip alone", async (t) => {
     const site = Object.assign(await startSite(t), { encoding: "gzip" });
-    await untilKept(await app.open(t, { url: site.url, locale: "ta-IN" }), "ta");
+    await untilKept(await app.open(t, { ...visiting(site), locale: "ta-IN" }), "ta");
     t.diagnostic(`${site.bytesSent()} bytes`);
     assert.ok(site.bytesSent() <= FIRST_VISIT_MAX_BYTES, `${site.bytesSent()} bytes`);
   });
 
   test("it opens without a network on the last state, having cached only its own files", async (t) => {
     const site = await startSite(t);
-    const phone = await app.signedIn(t, (await site.addTeam()).operator, { url: site.url });
+    const phone = await app.signedIn(t, (await site.addTeam()).operator, visiting(site));
     await phone.see("Not Started");
     await untilKept(phone, "en");
     await restartWithoutServer(site, phone);
@@ -104,7 +106,7 @@ describeInChromium("The browser app as a phone's only app", (app) => {
 
   test("it takes a new release at its next start, with its language", async (t) => {
     const site = await startSite(t);
-    const phone = await app.open(t, { url: site.url });
+    const phone = await app.open(t, visiting(site));
     await phone.choose(TAMIL);
     await untilKept(phone, "ta");
 

@@ -76,7 +76,7 @@ describeInChromium("Back, double taps and languages in Chromium", (app) => {
 
   test("a language is fetched only when it is wanted, and the page declares it", async (t) => {
     const { sentences } = await LANGUAGES.ta.load();
-    const phone = await app.open(t, { serviceWorkers: "block" });
+    const phone = await app.open(t);
     const fetched = () =>
       phone.page.evaluate(() => performance.getEntriesByType("resource").map(({ name }) => name));
     await phone.fill({ "Employee ID": "E1" });

@@ -14,7 +14,8 @@ export function describeInChromium(title, defineTests) {
     let browser;
     const app = {
       async open(t, { url = app.url, ...options } = {}) {
-        const phone = await openPhone(browser, url, options);
+        // A route that is set just as a service worker takes the page over can miss its requests.
+        const phone = await openPhone(browser, url, { serviceWorkers: "block", ...options });
         t.after(async () => {
           await phone.context.close();
           assert.deepEqual(phone.faults, []);
