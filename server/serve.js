@@ -2,7 +2,6 @@ import { isIPv6 } from "node:net";
 import { hasAccounts } from "./auth/accounts.js";
 import { connect, openDatabase, upgradeDatabase } from "./db/open.js";
 import { PlainError } from "./errors.js";
-import { keepHeapSmall } from "./heap.js";
 import { startHousekeeping } from "./housekeeping.js";
 import { buildApp } from "./http/app.js";
 
@@ -67,7 +66,6 @@ async function start(settings) {
 
 /** Runs the API, housekeeping and the browser app until SIGTERM or SIGINT. Resolves once listening. */
 export async function serve(settings) {
-  keepHeapSmall();
   // A log that cannot be written, as on a full disk, is no reason to stop serving.
   process.stdout.on("error", () => {});
   const { db, app, url, isStaffed } = await start(settings);

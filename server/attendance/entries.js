@@ -1,5 +1,5 @@
 // Gathers the facts from which `countDay` makes a DayEntry.
-import { countDay, DAY_STATE, daysIn, monthOf } from "#rules";
+import { countDay, DAY_STATE, daysIn, monthOf, rangeOfMonth } from "#rules";
 import { liveCorrections } from "../corrections/records.js";
 import { readTimelines } from "../postings/timeline.js";
 import { readHolidays } from "../sites/holidays.js";
@@ -72,6 +72,31 @@ export const factsOfDays = (executor, userIds, range, now) =>
 /** By id, a DayEntry for each date of the range. */
 export const countDays = (executor, userIds, range, now) =>
   mapDays(executor, userIds, range, now, countDay);
+
+/**
+ * Returns `count(date, records, now)`, which gives the DayEntry of each record of a date. It suits
+ * a walk through the dates in order, since it reads each person only once a month.
+ */
+export function createRecordCounter(executor) {
+  const known = new Map();
+  let knownMonth;
+  return async (date, records, now) => {
+    if (monthOf(date) !== knownMonth) known.clear();
+    knownMonth = monthOf(date);
+    const newIds = records.map(({ userId }) => userId).filter((userId) => !known.has(userId));
+    if (newIds.length > 0) {
+      const read = await readPeopleFor(executor, newIds, rangeOfMonth(knownMonth), now);
+      for (const [userId, person] of read) known.set(userId, { ...person, records: null });
+    }
+    const withRecord = (record) => ({
+      ...known.get(record.userId),
+      records: new Map([[date, record]]),
+    });
+    const people = new Map(records.map((record) => [record.userId, withRecord(record)]));
+    const factsOn = await readFacts(executor, people, { from: date, to: date }, now);
+    return [...people.values()].map((person) => countDay(factsOn(person, date)));
+  };
+}
 
 export const findDayEntry = async (executor, userId, date, now) =>
   (await countDays(executor, [userId], { from: date, to: date }, now)).get(userId)[0];

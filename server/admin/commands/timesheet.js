@@ -1,7 +1,6 @@
 import { daysIn, rangeOfMonth } from "#rules";
 import { listAccounts } from "../../auth/accounts.js";
 import { PlainError } from "../../errors.js";
-import { keepHeapSmall } from "../../heap.js";
 import { isMonthLocked } from "../../sites/lockedMonths.js";
 import { withDatabase } from "../database.js";
 import { trackLooseEnds } from "../exports/looseEnds.js";
@@ -48,7 +47,6 @@ export function exportTimesheet({ month, daily, xlsx, ...options }) {
   if (xlsx === "") throw new PlainError("--xlsx needs the name of a file");
   const range = rangeOfMonth(month);
   const dates = daysIn(range);
-  keepHeapSmall();
 
   return withDatabase(async ({ read }) => {
     const { account, site } = await readScope(read, options);

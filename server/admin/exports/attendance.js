@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { minutesBetween, PUNCH } from "#rules";
-import { countDays } from "../../attendance/entries.js";
+import { createRecordCounter } from "../../attendance/entries.js";
 import { recordedDayPages, stateOf } from "../../attendance/records.js";
 import { readAccounts } from "../../auth/accounts.js";
 import { readJpeg } from "../../photos/store.js";
@@ -52,30 +52,38 @@ function toRow(day, now) {
   ];
 }
 
-/** Each record with its `account` and its counted `entry`. */
-async function describeDays(executor, records, now) {
-  const accounts = await readAccounts(executor, [...new Set(records.map(({ userId }) => userId))]);
-  const accountsById = new Map(accounts.map((account) => [account.id, account]));
-  const days = [];
-  // A date at a time, since a page's dates may lie years apart.
-  for (const date of new Set(records.map((record) => record.date))) {
-    const ofDate = records.filter((record) => record.date === date);
-    const userIds = ofDate.map(({ userId }) => userId);
-    const entries = await countDays(executor, userIds, { from: date, to: date }, now);
-    for (const record of ofDate) {
-      const [entry] = entries.get(record.userId);
-      days.push({ record, account: accountsById.get(record.userId), entry, photoNames: {} });
+/** Returns a function that gives each record of a page its `account` and its counted `entry`. */
+function createDescriber(executor) {
+  const count = createRecordCounter(executor);
+  const accounts = new Map();
+  return async (records, now) => {
+    const newIds = new Set(records.map(({ userId }) => userId).filter((id) => !accounts.has(id)));
+    for (const account of await readAccounts(executor, [...newIds]))
+      accounts.set(account.id, account);
+    const days = [];
+    for (const date of new Set(records.map((record) => record.date))) {
+      const ofDate = records.filter((record) => record.date === date);
+      const entries = await count(date, ofDate, now);
+      for (const [index, record] of ofDate.entries()) {
+        days.push({
+          record,
+          account: accounts.get(record.userId),
+          entry: entries[index],
+          photoNames: {},
+        });
+      }
     }
-  }
-  return days;
+    return days;
+  };
 }
 
 /** Pages of rows, by date. With `photoFolder`, a row's photos are written before it is yielded. */
 export async function* attendanceRows(executor, { from, to, userId, siteName, photoFolder }) {
   if (photoFolder) mkdirSync(photoFolder, { recursive: true, mode: 0o700 });
+  const describe = createDescriber(executor);
   for await (const records of recordedDayPages(executor, { from, to, userId })) {
     const now = Date.now();
-    const days = (await describeDays(executor, records, now)).filter(
+    const days = (await describe(records, now)).filter(
       ({ entry }) => siteName === undefined || entry.site === siteName,
     );
     for (const day of photoFolder ? days : []) {
